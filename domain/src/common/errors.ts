@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** The API's stable error codes, each with its HTTP status. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_credentials: 401,
+  invalid_token: 401,
+  not_found: 404,
+  another_route_active: 409,
+  invalid_stop_transition: 409,
+  payload_too_large: 413,
+  too_many_attempts: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** `code` accepts any string, because the backend can be newer than the app. */
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

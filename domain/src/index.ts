@@ -1,0 +1,3 @@
+export * from './accounts';
+export * from './common';
+export * from './routes';

@@ -1,0 +1,5 @@
+export * from './navigationApps';
+export * from './progress';
+export * from './reducers';
+export * from './schemas';
+export * from './timeWindow';
