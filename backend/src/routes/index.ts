@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/connection';
+import { requireSession } from '../http/authentication';
+import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
+import { registerHealthEndpoint } from './health';
+import { registerRouteEndpoints } from './routes';
+
+export async function registerEndpoints(
+  app: FastifyInstance,
+  database: Database,
+): Promise<void> {
+  registerHealthEndpoint(app, database);
+  registerLoginEndpoints(app, database);
+
+  await app.register((driverScope, _options, done) => {
+    requireSession(driverScope, database);
+    registerAccountEndpoints(driverScope, database);
+    registerRouteEndpoints(driverScope, database);
+    done();
+  });
+}

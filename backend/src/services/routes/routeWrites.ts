@@ -1,0 +1,83 @@
+import { reorderStops, type Route } from '@kilopost/domain';
+import type { Database } from '../../database/connection';
+import { isConstraintViolation } from '../../database/constraints';
+import { createNotFoundError, RequestError } from '../../http/RequestError';
+import type { Caller } from '../accounts/callers';
+import { isWritableRoute } from './routeAccess';
+
+// A start or reorder that arrives after the route has left the caller's vehicle
+// succeeds without effect: the plan now belongs to another crew.
+
+export async function startRoute(
+  database: Database,
+  caller: Caller,
+  routeId: string,
+): Promise<void> {
+  try {
+    await database.transaction().execute(async transaction => {
+      const route = await lockRoute(transaction, caller, routeId);
+      if (route.status === 'assigned' && route.vehicleId === caller.vehicleId) {
+        await transaction
+          .updateTable('routes')
+          .set(eb => ({
+            status: 'active',
+            driver_id: eb.fn.coalesce('driver_id', eb.val(caller.driverId)),
+          }))
+          .where('id', '=', routeId)
+          .execute();
+      }
+    });
+  } catch (error) {
+    if (isConstraintViolation(error, 'one_active_route_per_vehicle')) {
+      throw new RequestError(
+        'another_route_active',
+        `status: route ${routeId} cannot become active while its vehicle has another active route`,
+      );
+    }
+    throw error;
+  }
+}
+
+export function saveStopOrder(
+  database: Database,
+  caller: Caller,
+  routeId: string,
+  stopIds: string[],
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const route = await lockRoute(transaction, caller, routeId);
+    if (route.vehicleId !== caller.vehicleId) {
+      return;
+    }
+    const stops = await transaction
+      .selectFrom('stops')
+      .select(['id', 'seq', 'seq as previousSeq', 'status'])
+      .where('route_id', '=', routeId)
+      .forNoKeyUpdate()
+      .execute();
+    const movedStops = reorderStops(stops, stopIds).filter(
+      stop => stop.seq !== stop.previousSeq,
+    );
+    for (const { id, seq } of movedStops) {
+      await transaction
+        .updateTable('stops')
+        .set({ seq })
+        .where('id', '=', id)
+        .execute();
+    }
+  });
+}
+
+function lockRoute(
+  transaction: Database,
+  caller: Caller,
+  routeId: string,
+): Promise<Pick<Route, 'status' | 'vehicleId'>> {
+  return transaction
+    .selectFrom('routes')
+    .select(['status', 'vehicle_id as vehicleId'])
+    .where('id', '=', routeId)
+    .where(isWritableRoute(caller))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('route id', routeId));
+}
