@@ -1,0 +1,23 @@
+import { auth } from './auth';
+import { common } from './common';
+import { errors } from './errors';
+import { formats } from './formats';
+import { home } from './home';
+import { navigationApps } from './navigationApps';
+import { outbox } from './outbox';
+import { routes } from './routes';
+import { settings } from './settings';
+import { stops } from './stops';
+
+export const en = {
+  auth,
+  common,
+  errors,
+  formats,
+  home,
+  navigationApps,
+  outbox,
+  routes,
+  settings,
+  stops,
+};

@@ -1,0 +1,31 @@
+export const outbox = {
+  title: 'Waiting to send',
+  lastContact: 'Last contact {{time}}',
+  needsAttention: 'Needs your attention',
+  savedOnDevice: 'Saved on this device',
+  unknownItem: 'Saved item',
+  queued: 'Queued',
+  sending: 'Sending',
+  retrying: 'Retrying',
+  failed: 'Not sent after 10 tries',
+  rejectedToast: 'Not accepted: {{title}}. {{reason}}',
+  tryAgain: 'Try again',
+  sendNow: 'Send now',
+  empty: {
+    title: 'Everything is sent',
+    text: 'What you save without a connection waits here and goes out by itself.',
+  },
+  discard: {
+    action: 'Discard',
+    confirm: 'Discard item',
+    title: 'Discard this item?',
+    text: 'Dispatch will never receive “{{title}}”. This cannot be undone.',
+  },
+  badge: {
+    synced: 'Everything is sent',
+    waiting_one: '1 item waiting to send',
+    waiting_other: '{{count, number}} items waiting to send',
+    attention_one: '1 unsent item needs your attention',
+    attention_other: '{{count, number}} unsent items need your attention',
+  },
+};

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useTheme,
+  type ColorName,
+} from '../theme';
+import type { IconName } from '../types/icons';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'filled' | 'outlined' | 'neutral' | 'destructive';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
+  filled: 'onAccent',
+  outlined: 'accent',
+  neutral: 'text',
+  destructive: 'onAccent',
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isDisabled,
+  isBusy,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={isBusy ? undefined : onPress}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[styles.button, styles[variant]]}
+    >
+      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {!isBusy && icon && <Icon name={icon} color={color} />}
+      <AppText variant="button" color={color} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  filled: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1.5, borderColor: colors.accent },
+  neutral: { backgroundColor: colors.surfaceRaised },
+  destructive: { backgroundColor: colors.danger },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACING } from '../theme';
+import { joinParts } from '../utils/joinParts';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** A pressable row shows a chevron unless this is given. Null shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a checkbox, radio button or switch. */
+  selection?: { role: 'checkbox' | 'radio' | 'switch'; isChecked: boolean };
+  maxLineCount?: number;
+}
+
+export function Row({
+  title,
+  detail,
+  leading,
+  trailing,
+  onPress,
+  selection,
+  maxLineCount,
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="heading" numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={maxLineCount}
+          >
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {onPress && trailing === undefined ? (
+        <Icon name="chevron-right" color="textSecondary" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={joinParts([title, detail], ', ')}
+      role={selection?.role ?? 'button'}
+      aria-checked={selection?.isChecked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ComponentType } from 'react';
+import type {
+  Connectivity,
+  KeepAwake,
+  KeyValueStorage,
+  Lifecycle,
+  LinkOpener,
+  Locale,
+  LocationProvider,
+  Logger,
+  Permissions,
+} from './device';
+import type { DateTimePickerProps, MapViewProps } from './nativeViews';
+import type { PushChannel } from './PushChannel';
+import type { UploadStorage } from './UploadStorage';
+
+/** Every capability that the app takes from the device. The entry point supplies them. */
+export interface Services {
+  configuration: { apiUrl: string };
+  logger: Logger;
+  storage: KeyValueStorage;
+  uploadStorage: UploadStorage;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  connectivity: Connectivity;
+  pushChannel: PushChannel;
+  lifecycle: Lifecycle;
+  locale: Locale;
+  keepAwake: KeepAwake;
+  location: LocationProvider;
+  permissions: Permissions;
+  links: LinkOpener;
+  /** Null when the build has no map token. */
+  MapView: ComponentType<MapViewProps> | null;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
