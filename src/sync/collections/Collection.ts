@@ -1,0 +1,186 @@
+import { createStore } from 'zustand/vanilla';
+import { createEmitter } from '../../shared/utils/emitter';
+import type { OutboxEvent } from '../outbox/Outbox';
+import type { OutboxItem, Write } from '../outbox/outboxItem';
+import type { WriteKind } from '../outbox/WriteKind';
+import { CollectionCache, type FetchResult } from './CollectionCache';
+import {
+  VEHICLE_OWNER_ID,
+  type CollectionChange,
+  type CollectionDefinition,
+  type CollectionDependencies,
+  type CollectionView,
+} from './collectionDefinition';
+
+/** One GET endpoint as screens see it: each owner's cache with the pending writes applied. */
+export class Collection<Data> {
+  /** The views by owner id. Read it through `getView`. */
+  readonly store = createStore<
+    Record<string, CollectionView<Data> | undefined>
+  >(() => ({}));
+  private readonly changeEmitter = createEmitter<CollectionChange<Data>>();
+  readonly onFetchedChange = this.changeEmitter.subscribe;
+  private readonly caches = new Map<string, CollectionCache<Data>>();
+  private readonly reducers = new Map<
+    string,
+    (data: Data, item: OutboxItem) => Data
+  >();
+  private readonly initialView: CollectionView<Data>;
+
+  constructor(
+    readonly definition: CollectionDefinition<Data>,
+    private readonly dependencies: CollectionDependencies,
+  ) {
+    this.initialView = {
+      data: definition.emptyData,
+      isLoaded: false,
+      hasError: false,
+    };
+  }
+
+  /** Declares how a kind of write changes the data. `applyWrite` must be pure and idempotent. */
+  addReducer<Payload>(
+    writeKind: WriteKind<Payload>,
+    applyWrite: (data: Data, write: Write<Payload>) => Data,
+  ): void {
+    this.reducers.set(writeKind.kind, (data, item) => {
+      const write = writeKind.parseItem(item);
+      return write ? applyWrite(data, write) : data;
+    });
+  }
+
+  /** Returns the view of `driverId`, by default the active driver. */
+  getView(
+    driverId = this.dependencies.sessions.getActiveDriverId(),
+  ): CollectionView<Data> {
+    return (
+      (driverId && this.store.getState()[this.getOwnerId(driverId)]) ||
+      this.initialView
+    );
+  }
+
+  /** Fetches every owner's data. It never rejects; a failure sets `hasError`. */
+  async fetchData(): Promise<void> {
+    await Promise.all(
+      Array.from(this.caches.values(), cache => cache.fetchData()),
+    );
+  }
+
+  /** Loads the caches that `driverIds` need, and deletes the others. */
+  async setDrivers(driverIds: string[]): Promise<void> {
+    const ownerIds = driverIds.map(driverId => this.getOwnerId(driverId));
+    const removals = Array.from(this.caches)
+      .filter(([ownerId]) => !ownerIds.includes(ownerId))
+      .map(([ownerId, cache]) => {
+        this.caches.delete(ownerId);
+        this.store.setState({ [ownerId]: undefined });
+        return cache.removeData();
+      });
+    await Promise.all([
+      ...removals,
+      ...ownerIds.map(ownerId => this.openCache(ownerId)),
+    ]);
+    this.caches.forEach((_cache, ownerId) => this.rebuildView(ownerId));
+  }
+
+  /** Moves an accepted write into the cache. The view already shows it. */
+  async mergeItem(item: OutboxItem): Promise<void> {
+    if (this.reducers.has(item.kind)) {
+      await this.caches
+        .get(this.getOwnerId(item.driverId))
+        ?.mergeWrite(data => this.applyItem(data, item));
+    }
+  }
+
+  applyOutboxEvent({ type, item }: OutboxEvent): void {
+    const ownerId = this.getOwnerId(item.driverId);
+    if (!this.reducers.has(item.kind) || !this.caches.has(ownerId)) {
+      return;
+    }
+    if (type === 'added') {
+      this.updateView(ownerId, {
+        data: this.applyItem(this.getOwnerView(ownerId).data, item),
+      });
+    }
+    if (type === 'rejected' || type === 'discarded') {
+      this.rebuildView(ownerId);
+    }
+    // After the last pending write, fetch what the backend made of them.
+    if (
+      (type === 'sent' || type === 'rejected') &&
+      this.getPendingItems(ownerId).length === 0
+    ) {
+      void this.caches.get(ownerId)?.fetchData();
+    }
+  }
+
+  private async openCache(ownerId: string): Promise<void> {
+    if (!this.caches.has(ownerId)) {
+      const cache = new CollectionCache(
+        this.definition,
+        ownerId,
+        this.dependencies,
+        result => this.applyFetchResult(ownerId, result),
+      );
+      this.caches.set(ownerId, cache);
+      await cache.loadData();
+    }
+  }
+
+  private applyFetchResult(ownerId: string, result: FetchResult): void {
+    const previousView = this.getOwnerView(ownerId);
+    const hasError = result === 'failed';
+    if (hasError !== previousView.hasError) {
+      this.updateView(ownerId, { hasError });
+    }
+    if (result === 'changed') {
+      this.rebuildView(ownerId);
+      this.changeEmitter.emit({
+        ownerId,
+        previous: previousView.isLoaded ? previousView.data : undefined,
+        current: this.getOwnerView(ownerId).data,
+      });
+    }
+  }
+
+  private rebuildView(ownerId: string): void {
+    const cachedData = this.caches.get(ownerId)?.data;
+    let data = cachedData ?? this.definition.emptyData;
+    for (const item of this.getPendingItems(ownerId)) {
+      data = this.applyItem(data, item);
+    }
+    this.updateView(ownerId, { data, isLoaded: cachedData !== undefined });
+  }
+
+  private updateView(
+    ownerId: string,
+    changes: Partial<CollectionView<Data>>,
+  ): void {
+    this.store.setState({
+      [ownerId]: { ...this.getOwnerView(ownerId), ...changes },
+    });
+  }
+
+  private getOwnerView(ownerId: string): CollectionView<Data> {
+    return this.store.getState()[ownerId] ?? this.initialView;
+  }
+
+  private getPendingItems(ownerId: string): OutboxItem[] {
+    return this.dependencies.outbox
+      .getItems()
+      .filter(
+        item =>
+          item.status !== 'rejected' &&
+          this.reducers.has(item.kind) &&
+          this.getOwnerId(item.driverId) === ownerId,
+      );
+  }
+
+  private applyItem(data: Data, item: OutboxItem): Data {
+    return this.reducers.get(item.kind)?.(data, item) ?? data;
+  }
+
+  private getOwnerId(driverId: string): string {
+    return this.definition.owner === 'vehicle' ? VEHICLE_OWNER_ID : driverId;
+  }
+}
