@@ -1,0 +1,44 @@
+import { startRejectionToasts } from './features/outbox/startRejectionToasts';
+import type { Services } from './shared/services/Services';
+import type { Unsubscribe } from './shared/utils/emitter';
+import { createAppStores, type AppStores } from './store/createAppStores';
+
+export interface AppRuntime {
+  services: Services;
+  stores: AppStores;
+  /** Reads the device's data and starts the background work. It never rejects. */
+  startApp: () => Promise<void>;
+  stopApp: () => void;
+}
+
+/**
+ * Builds the part of the app that runs without a screen. It lives outside React
+ * because Android destroys the activity while the process keeps running.
+ */
+export function createAppRuntime(services: Services): AppRuntime {
+  const stores = createAppStores(services);
+  let backgroundTasks: Unsubscribe[] = [];
+
+  async function startApp(): Promise<void> {
+    stores.startup.setState({ status: 'loading' });
+    try {
+      await stores.sync.loadFromDevice();
+    } catch (error) {
+      services.logger.warn('Could not read the device storage', error);
+      stores.startup.setState({ status: 'failed' });
+      return;
+    }
+    backgroundTasks = [
+      startRejectionToasts(stores),
+      stores.position.startTracking(),
+      stores.sync.startSync(),
+    ];
+    stores.startup.setState({ status: 'ready' });
+  }
+
+  function stopApp(): void {
+    backgroundTasks.forEach(stopTask => stopTask());
+  }
+
+  return { services, stores, startApp, stopApp };
+}

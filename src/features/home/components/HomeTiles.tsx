@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TileGrid, type Tile } from '../../../shared/components/TileGrid';
+import type { AppNavigation } from '../../../shared/types/navigation';
+import { useNewRouteIds } from '../../routes/hooks/useNewRouteIds';
+
+export function HomeTiles(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const newRouteCount = useNewRouteIds().length;
+  const tiles: Tile[] = [
+    {
+      icon: 'map-marker-path',
+      label: t('routes.title'),
+      count: newRouteCount,
+      onPress: () => navigation.navigate('Routes'),
+    },
+    {
+      icon: 'cog-outline',
+      label: t('settings.title'),
+      onPress: () => navigation.navigate('Settings'),
+    },
+  ];
+  return <TileGrid tiles={tiles} columnCount={3} />;
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../shared/components/Avatar';
+import { RowGroup } from '../../../shared/components/Card';
+import { Disc } from '../../../shared/components/Disc';
+import { Row } from '../../../shared/components/Row';
+import { Screen } from '../../../shared/components/Screen';
+import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
+import { SPACING } from '../../../shared/theme';
+import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
+import { CurrentRouteSection } from '../../routes/components/CurrentRouteSection';
+import { HomeTiles } from '../components/HomeTiles';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWideWindow();
+  const driverName = useActiveDriver()?.name ?? '';
+  const profile = useProfile();
+
+  const routeSection =
+    profile?.vehicle === null ? (
+      <RowGroup>
+        <Row
+          leading={<Disc icon="truck-alert-outline" tone="warning" />}
+          title={t('home.noVehicle.title')}
+          detail={t('home.noVehicle.text')}
+        />
+      </RowGroup>
+    ) : (
+      <CurrentRouteSection isExpanded={isWide} />
+    );
+
+  return (
+    <Screen
+      title={driverName}
+      subtitle={profile?.vehicle?.plate ?? profile?.company.name}
+      leading={<Avatar name={driverName} />}
+      isFullWidth={isWide}
+    >
+      {isWide ? (
+        <View style={styles.columns}>
+          <View style={styles.narrowColumn}>
+            <HomeTiles />
+          </View>
+          <View style={styles.wideColumn}>{routeSection}</View>
+        </View>
+      ) : (
+        <>
+          {routeSection}
+          <HomeTiles />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  narrowColumn: { flex: 5, gap: SPACING.md },
+  wideColumn: { flex: 6, gap: SPACING.md },
+});

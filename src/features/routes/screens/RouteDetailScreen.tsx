@@ -1,0 +1,67 @@
+import { getPlannedStart, isRouteOpen } from '@kilopost/domain';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../shared/components/Banner';
+import { StaleDataBanner } from '../../../shared/components/LoadState';
+import { Screen } from '../../../shared/components/Screen';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { joinParts } from '../../../shared/utils/joinParts';
+import { useCollection } from '../../../store/hooks/useCollection';
+import { useStores } from '../../../store/hooks/useStores';
+import { RecordUnavailable } from '../components/RecordUnavailable';
+import { RouteStartFooter } from '../components/RouteStartFooter';
+import { StopList } from '../components/StopList';
+import { StopMap } from '../components/StopMap';
+
+const MAP_HEIGHT = 168;
+
+export function RouteDetailScreen({
+  route: { params },
+}: ScreenProps<'RouteDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { collection, markRouteOpened } = useStores().routes;
+  const routes = useCollection(collection);
+  const route = routes.data.find(({ id }) => id === params.routeId);
+
+  useEffect(
+    () => markRouteOpened(params.routeId),
+    [markRouteOpened, params.routeId],
+  );
+
+  if (!route) {
+    return <RecordUnavailable subject="routes" status={routes} />;
+  }
+  const plannedStart = getPlannedStart(route);
+  const activeRoute = routes.data.find(({ status }) => status === 'active');
+  return (
+    <Screen
+      title={route.name}
+      subtitle={joinParts([
+        t(`routes.statuses.${route.status}`),
+        plannedStart && formatter.formatDay(plannedStart),
+      ])}
+      footer={
+        isRouteOpen(route) && (
+          <RouteStartFooter route={route} activeRoute={activeRoute} />
+        )
+      }
+    >
+      <StaleDataBanner status={routes} />
+      {route.status === 'cancelled' && (
+        <Banner
+          tone="danger"
+          icon="cancel"
+          text={t('routes.ended.cancelled.text')}
+        />
+      )}
+      <StopMap route={route} stops={route.stops} height={MAP_HEIGHT} />
+      <SectionLabel
+        text={t('routes.stopCount', { count: route.stops.length })}
+      />
+      <StopList route={route} stops={route.stops} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../shared/components/Avatar';
+import { RowGroup } from '../../../shared/components/Card';
+import { Row } from '../../../shared/components/Row';
+import { Screen } from '../../../shared/components/Screen';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { joinParts } from '../../../shared/utils/joinParts';
+import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
+import { SignOutButton } from '../../auth/components/SignOutButton';
+import { AppearanceRow } from '../components/AppearanceRow';
+import { LocationRow } from '../components/LocationRow';
+import { NavigationAppRow } from '../components/NavigationAppRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const driverName = useActiveDriver()?.name ?? '';
+  const profile = useProfile();
+  return (
+    <Screen title={t('settings.title')} footer={<SignOutButton />}>
+      <SectionLabel text={t('settings.driver')} />
+      <RowGroup>
+        <Row
+          leading={<Avatar name={driverName} />}
+          title={driverName}
+          detail={joinParts([profile?.company.name, profile?.vehicle?.plate])}
+        />
+      </RowGroup>
+      <SectionLabel text={t('settings.device')} />
+      <RowGroup>
+        <NavigationAppRow />
+        <LocationRow />
+        <AppearanceRow />
+      </RowGroup>
+    </Screen>
+  );
+}

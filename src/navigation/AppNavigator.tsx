@@ -1,0 +1,67 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { SyncBadge } from '../features/outbox/components/SyncBadge';
+import { OutboxScreen } from '../features/outbox/screens/OutboxScreen';
+import { ActiveRouteScreen } from '../features/routes/screens/ActiveRouteScreen';
+import { RouteDetailScreen } from '../features/routes/screens/RouteDetailScreen';
+import { RoutesScreen } from '../features/routes/screens/RoutesScreen';
+import { StopDetailScreen } from '../features/routes/screens/StopDetailScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { HeaderControlsContext } from '../shared/components/ScreenHeader';
+import { useTheme, type Theme } from '../shared/theme';
+import type { ScreenParams } from '../shared/types/navigation';
+import { useStores } from '../store/hooks/useStores';
+import { BackButton } from './BackButton';
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+const HEADER_CONTROLS = {
+  backButton: <BackButton />,
+  syncBadge: <SyncBadge />,
+};
+
+export function AppNavigator(): ReactElement {
+  const theme = useTheme();
+  const isSignedIn = useStore(
+    useStores().sync.sessions.store,
+    state => state.activeDriverId !== null,
+  );
+  return (
+    <HeaderControlsContext value={HEADER_CONTROLS}>
+      <NavigationContainer theme={toNavigationTheme(theme)}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isSignedIn ? (
+            <>
+              <Stack.Screen name="Home" component={HomeScreen} />
+              <Stack.Screen name="Routes" component={RoutesScreen} />
+              <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+              <Stack.Screen name="ActiveRoute" component={ActiveRouteScreen} />
+              <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </HeaderControlsContext>
+  );
+}
+
+function toNavigationTheme({ name, colors }: Theme): NavigationTheme {
+  const baseTheme = name === 'night' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+}

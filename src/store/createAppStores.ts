@@ -1,0 +1,36 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createI18n } from '../i18n/createI18n';
+import type { Services } from '../shared/services/Services';
+import { SyncEngine } from '../sync/SyncEngine';
+import { createAuthStore, type AuthStore } from './authStore';
+import { createPositionStore, type PositionStore } from './positionStore';
+import { createRoutesStore, type RoutesStore } from './routes/routesStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+
+export interface AppStores {
+  i18n: I18n;
+  sync: SyncEngine;
+  /** Whether the device's stored data has been read. */
+  startup: StoreApi<{ status: 'loading' | 'ready' | 'failed' }>;
+  auth: AuthStore;
+  position: PositionStore;
+  routes: RoutesStore;
+  settings: SettingsStore;
+}
+
+/** Builds every store. Nothing is read or sent until `createAppRuntime` starts them. */
+export function createAppStores(services: Services): AppStores {
+  const sync = new SyncEngine(services);
+  const position = createPositionStore(sync);
+  const routes = createRoutesStore(sync, position);
+  return {
+    i18n: createI18n(),
+    sync,
+    startup: createStore(() => ({ status: 'loading' })),
+    auth: createAuthStore(sync),
+    position,
+    routes,
+    settings: createSettingsStore(sync),
+  };
+}

@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import type { LoadStatus } from '../../shared/components/LoadState';
+import { useIsConnected } from '../../shared/hooks/useIsConnected';
+import type { Collection } from '../../sync/collections/Collection';
+import type { CollectionView } from '../../sync/collections/collectionDefinition';
+import { useStores } from './useStores';
+
+/** Returns the active driver's view of a collection, without fetching it. */
+export function useCollectionView<Data>(
+  collection: Collection<Data>,
+): CollectionView<Data> {
+  const driverId = useStore(
+    useStores().sync.sessions.store,
+    state => state.activeDriverId,
+  );
+  return useStore(collection.store, () => collection.getView(driverId));
+}
+
+/** Returns a screen's collection from the cache, and fetches it each time the screen opens. */
+export function useCollection<Data>(
+  collection: Collection<Data>,
+): CollectionView<Data> & LoadStatus {
+  const view = useCollectionView(collection);
+  const isConnected = useIsConnected();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  useFocusEffect(useCallback(() => void collection.fetchData(), [collection]));
+
+  function refreshData(): void {
+    setIsRefreshing(true);
+    void collection.fetchData().then(() => setIsRefreshing(false));
+  }
+
+  return { ...view, isConnected, isRefreshing, refreshData };
+}
