@@ -1,0 +1,42 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { getTimeZone } from 'react-native-localize';
+import type { PushChannel } from '../shared/services/PushChannel';
+import type { Services } from '../shared/services/Services';
+import { readBuildConfiguration } from './configuration';
+import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './dateTimePicker';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { createLocationProvider } from './location';
+import { createMapView } from './mapView';
+import { createPermissions } from './permissions';
+import { uploadStorage } from './uploadStorage';
+
+export function createNativeServices(
+  createPushChannel: (apiUrl: string) => PushChannel,
+): Services {
+  const { apiUrl, mapboxAccessToken } = readBuildConfiguration();
+  const permissions = createPermissions();
+  return {
+    configuration: { apiUrl },
+    logger: console,
+    // A named store: the default export is the legacy one, which Android caps at 6 MB.
+    storage: createAsyncStorage('kilopost'),
+    uploadStorage,
+    fetch,
+    connectivity: createConnectivity(lifecycle),
+    pushChannel: createPushChannel(apiUrl),
+    lifecycle,
+    locale: { getTimeZone },
+    keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+    location: createLocationProvider(permissions),
+    permissions,
+    links,
+    MapView: mapboxAccessToken ? createMapView(mapboxAccessToken) : null,
+    DateTimePicker,
+  };
+}

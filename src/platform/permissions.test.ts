@@ -1,0 +1,33 @@
+import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { createPermissions } from './permissions';
+
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+
+it.each([
+  [{ fine: 'denied', coarse: 'granted' }, 'granted'],
+  [{ fine: 'denied', coarse: 'denied' }, 'requestable'],
+  [{ whenInUse: 'blocked' }, 'blocked'],
+  [{ whenInUse: 'unavailable' }, 'unavailable'],
+])('maps %j to %s', async (statuses, expected) => {
+  checkMultiple.mockResolvedValue(statuses);
+
+  expect(await createPermissions().getStatus('location')).toBe(expected);
+});
+
+it.each([
+  ['denied', 'blocked'],
+  ['granted', 'granted'],
+])(
+  'reads a check result of %s after a blocked request as %s',
+  async (checkResult, expected) => {
+    const permissions = createPermissions();
+    requestMultiple.mockResolvedValue({ camera: 'blocked' });
+    checkMultiple.mockResolvedValue({ camera: checkResult });
+
+    await permissions.request('camera');
+
+    expect(await permissions.getStatus('camera')).toBe(expected);
+  },
+);

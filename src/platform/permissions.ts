@@ -1,0 +1,66 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  type Permission,
+  type PermissionStatus as NativeStatus,
+} from 'react-native-permissions';
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '../shared/services/device';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+/** Any one of a name's native permissions is sufficient. Android 12 requires asking for both locations at once. */
+function getNativePermissions(name: PermissionName): Permission[] {
+  const isIos = Platform.OS === 'ios';
+  switch (name) {
+    case 'location':
+      return isIos
+        ? [IOS.LOCATION_WHEN_IN_USE]
+        : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION];
+    case 'camera':
+      return isIos ? [IOS.CAMERA] : [ANDROID.CAMERA];
+  }
+}
+
+function combineStatuses(
+  statusesByPermission: Record<string, NativeStatus>,
+): PermissionStatus {
+  const statuses = Object.values(statusesByPermission);
+  if (statuses.includes('granted') || statuses.includes('limited')) {
+    return 'granted';
+  }
+  if (statuses.includes('denied')) {
+    return 'requestable';
+  }
+  return statuses.includes('blocked') ? 'blocked' : 'unavailable';
+}
+
+export function createPermissions(): Permissions {
+  // Android reports `blocked` only as the result of a request, never of a check.
+  const lastRequestStatuses = new Map<PermissionName, PermissionStatus>();
+  return {
+    async getStatus(name) {
+      const status = combineStatuses(
+        await checkMultiple(getNativePermissions(name)),
+      );
+      return status === 'requestable' &&
+        lastRequestStatuses.get(name) === 'blocked'
+        ? 'blocked'
+        : status;
+    },
+    async request(name) {
+      const status = combineStatuses(
+        await requestMultiple(getNativePermissions(name)),
+      );
+      lastRequestStatuses.set(name, status);
+      return status;
+    },
+    openSettings: () => openSettings('application'),
+  };
+}
