@@ -1,0 +1,44 @@
+import type { Services } from '../../src/shared/services/Services';
+import {
+  createAccountEndpoints,
+  createAccountTables,
+  getSession,
+  type AccountTables,
+} from './accounts';
+import { routeRequest, type Endpoint } from './router';
+import {
+  createRouteEndpoints,
+  createRouteTables,
+  type RouteTables,
+} from './routes';
+
+type Tables = AccountTables & RouteTables;
+
+/** A stand-in for the backend with one test company. Tests read and change `tables` directly. */
+export interface InMemoryBackend {
+  tables: Tables;
+  endpoints: Endpoint[];
+  fetch: Services['fetch'];
+}
+
+export function createInMemoryBackend(): InMemoryBackend {
+  const tables: Tables = {
+    ...createAccountTables(),
+    ...createRouteTables(),
+  };
+  const endpoints = [
+    ...createAccountEndpoints(tables),
+    ...createRouteEndpoints(tables),
+  ];
+
+  function getDriverId(sessionToken: string): string {
+    return getSession(tables, 'sessionToken', sessionToken).driver.id;
+  }
+
+  return {
+    tables,
+    endpoints,
+    fetch: (url, init) =>
+      Promise.resolve(routeRequest(endpoints, getDriverId, url, init)),
+  };
+}

@@ -1,0 +1,49 @@
+import type { Position } from '@kilopost/domain';
+import { createScriptedPushChannel } from '../../dev/scriptedPushChannel';
+import type { Services } from '../../src/shared/services/Services';
+import { createFakeView } from './createFakeView';
+import { FakeLifecycle } from './FakeLifecycle';
+import { FakeLinks } from './FakeLinks';
+import { FakeNetwork } from './FakeNetwork';
+import { FakePermissions } from './FakePermissions';
+import { FakeStorage } from './FakeStorage';
+import { FakeUploadStorage } from './FakeUploadStorage';
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+/** Returns `Services` made of fakes, each with the controls that a test needs. */
+export function createFakeDevice(fetchFromBackend: Services['fetch']) {
+  const network = new FakeNetwork(fetchFromBackend);
+  const logger = {
+    warnings: new Array<string>(),
+    warn: (message: string): void => void logger.warnings.push(message),
+  };
+  const keepAwake = {
+    isActive: false,
+    activate: (): void => void (keepAwake.isActive = true),
+    deactivate: (): void => void (keepAwake.isActive = false),
+  };
+  const location: Services['location'] & { position: Position | null } = {
+    position: null,
+    getFix: async () =>
+      location.position && { ...location.position, timestamp: Date.now() },
+  };
+  const services = {
+    configuration: { apiUrl: 'https://kilopost.test' },
+    logger,
+    storage: new FakeStorage(),
+    uploadStorage: new FakeUploadStorage(),
+    fetch: network.fetch,
+    connectivity: network,
+    pushChannel: createScriptedPushChannel(),
+    lifecycle: new FakeLifecycle(),
+    locale: { getTimeZone: (): string => 'Europe/Prague' },
+    keepAwake,
+    location,
+    permissions: new FakePermissions(),
+    links: new FakeLinks(),
+    MapView: createFakeView('map-view'),
+    DateTimePicker: createFakeView('date-time-picker'),
+  } satisfies Services;
+  return { ...services, network };
+}

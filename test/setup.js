@@ -1,0 +1,5 @@
+/* global jest */
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+require('react-native-reanimated').setUpTests();
