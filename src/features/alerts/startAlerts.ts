@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '../../shared/utils/emitter';
+import type { AppStores } from '../../store/createAppStores';
+import { startSignOutCleanup } from './startSignOutCleanup';
+
+/** Everything that is announced has its source here. A source watches stores and calls `stores.announcer`. */
+const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [];
+
+export function startAlerts(stores: AppStores): Unsubscribe {
+  const subscriptions = [
+    startSignOutCleanup(stores),
+    ...ALERT_SOURCES.map(startSource => startSource(stores)),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
