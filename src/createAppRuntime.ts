@@ -1,3 +1,4 @@
+import { startAlerts } from './features/alerts/startAlerts';
 import { startRejectionToasts } from './features/outbox/startRejectionToasts';
 import type { Services } from './shared/services/Services';
 import type { Unsubscribe } from './shared/utils/emitter';
@@ -29,6 +30,7 @@ export function createAppRuntime(services: Services): AppRuntime {
       return;
     }
     backgroundTasks = [
+      startAlerts(stores),
       startRejectionToasts(stores),
       stores.position.startTracking(),
       stores.sync.startSync(),

@@ -2,7 +2,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/shared/services/Services';
 import { createSocketPushChannel } from '../../src/sync/live/socketPushChannel';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserNotifications } from './BrowserNotifications';
 import { browserPermissions } from './browserPermissions';
+import { BrowserSpeaker } from './BrowserSpeaker';
 import { browserUploadStorage } from './browserUploadStorage';
 import { logDeviceEvent } from './deviceLog';
 import { isSwitchOn, subscribeToSwitch } from './deviceSwitches';
@@ -31,6 +33,8 @@ export function createBrowserServices(): Services {
         subscribeToSwitch('airplaneMode', isOn => listener(!isOn)),
     },
     pushChannel: createSocketPushChannel(apiUrl),
+    speaker: new BrowserSpeaker(),
+    notifications: new BrowserNotifications(),
     lifecycle: {
       isInForeground: () => !isSwitchOn('inBackground'),
       onChange: listener =>

@@ -13,7 +13,9 @@ import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocationProvider } from './location';
 import { createMapView } from './mapView';
+import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
+import { speaker } from './speaker';
 import { uploadStorage } from './uploadStorage';
 
 export function createNativeServices(
@@ -30,6 +32,8 @@ export function createNativeServices(
     fetch,
     connectivity: createConnectivity(lifecycle),
     pushChannel: createPushChannel(apiUrl),
+    speaker,
+    notifications: createNotifications(lifecycle, console),
     lifecycle,
     locale: { getTimeZone },
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },

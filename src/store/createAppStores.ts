@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../shared/services/Services';
 import { SyncEngine } from '../sync/SyncEngine';
+import { createAnnouncer, type Announcer } from './announcer';
 import { createAuthStore, type AuthStore } from './authStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
@@ -13,6 +14,7 @@ export interface AppStores {
   sync: SyncEngine;
   /** Whether the device's stored data has been read. */
   startup: StoreApi<{ status: 'loading' | 'ready' | 'failed' }>;
+  announcer: Announcer;
   auth: AuthStore;
   position: PositionStore;
   routes: RoutesStore;
@@ -21,13 +23,15 @@ export interface AppStores {
 
 /** Builds every store. Nothing is read or sent until `createAppRuntime` starts them. */
 export function createAppStores(services: Services): AppStores {
+  const i18n = createI18n();
   const sync = new SyncEngine(services);
   const position = createPositionStore(sync);
   const routes = createRoutesStore(sync, position);
   return {
-    i18n: createI18n(),
+    i18n,
     sync,
     startup: createStore(() => ({ status: 'loading' })),
+    announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
     position,
     routes,

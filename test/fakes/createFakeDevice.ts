@@ -5,7 +5,9 @@ import { createFakeView } from './createFakeView';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
+import { FakeSpeaker } from './FakeSpeaker';
 import { FakeStorage } from './FakeStorage';
 import { FakeUploadStorage } from './FakeUploadStorage';
 
@@ -36,6 +38,8 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     fetch: network.fetch,
     connectivity: network,
     pushChannel: createScriptedPushChannel(),
+    speaker: new FakeSpeaker(),
+    notifications: new FakeNotifications(),
     lifecycle: new FakeLifecycle(),
     locale: { getTimeZone: (): string => 'Europe/Prague' },
     keepAwake,

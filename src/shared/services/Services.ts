@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Notifications, Speaker } from './alerts';
 import type {
   Connectivity,
   KeepAwake,
@@ -23,6 +24,8 @@ export interface Services {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   connectivity: Connectivity;
   pushChannel: PushChannel;
+  speaker: Speaker;
+  notifications: Notifications;
   lifecycle: Lifecycle;
   locale: Locale;
   keepAwake: KeepAwake;

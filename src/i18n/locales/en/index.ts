@@ -1,3 +1,4 @@
+import { alerts } from './alerts';
 import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
@@ -10,6 +11,7 @@ import { settings } from './settings';
 import { stops } from './stops';
 
 export const en = {
+  alerts,
   auth,
   common,
   errors,
