@@ -1,0 +1,3 @@
+export { parseDecimal } from './parseDecimal';
+export type { NumberErrorCode, ParseResult } from './parseResult';
+export * from './quantities';
