@@ -5,6 +5,7 @@ import { errors } from './errors';
 import { formats } from './formats';
 import { home } from './home';
 import { navigationApps } from './navigationApps';
+import { numberErrors } from './numberErrors';
 import { outbox } from './outbox';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -18,6 +19,7 @@ export const en = {
   formats,
   home,
   navigationApps,
+  numberErrors,
   outbox,
   routes,
   settings,
