@@ -14,6 +14,13 @@ export type ScreenParams = {
   Settings: undefined;
 };
 
+/** A screen with its parameters, for code that cannot navigate by itself. */
+export type ScreenTarget = {
+  [Name in keyof ScreenParams]: undefined extends ScreenParams[Name]
+    ? { name: Name; params?: ScreenParams[Name] }
+    : { name: Name; params: ScreenParams[Name] };
+}[keyof ScreenParams];
+
 export type ScreenProps<Name extends keyof ScreenParams> =
   NativeStackScreenProps<ScreenParams, Name>;
 export type AppNavigation = NativeStackNavigationProp<ScreenParams>;

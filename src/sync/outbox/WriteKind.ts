@@ -3,6 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { z } from 'zod';
 import type { StoredFile } from '../../shared/services/UploadStorage';
 import type { IconName } from '../../shared/types/icons';
+import type { ScreenTarget } from '../../shared/types/navigation';
 import type { ApiRequest } from '../api/HttpClient';
 import type { Outbox } from './Outbox';
 import type { OutboxItem, Write } from './outboxItem';
@@ -18,6 +19,8 @@ export interface WriteSummary {
   icon: IconName;
   title: string;
   detail: string;
+  /** The screen that shows or corrects the write. */
+  target?: ScreenTarget;
 }
 
 export interface WriteDefinition<Payload> {

@@ -7,6 +7,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Disc } from '../../../shared/components/Disc';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
+import { IconButton } from '../../../shared/components/IconButton';
 import { SPACING } from '../../../shared/theme';
 import { useStores } from '../../../store/hooks/useStores';
 import type { OutboxItem } from '../../../sync/outbox/outboxItem';
@@ -22,7 +23,7 @@ export function ProblemItemCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { sender } = useStores().sync;
-  const { icon, title, detail } = useItemSummary(item);
+  const { icon, title, detail, openTarget } = useItemSummary(item);
   const isFailed = item.status === 'failed';
   return (
     <Card>
@@ -39,12 +40,19 @@ export function ProblemItemCard({
               : translateErrorCode(t, item.errorCode)}
           </AppText>
         </View>
+        {openTarget && (
+          <IconButton
+            icon="delete-outline"
+            label={t('outbox.discard.action')}
+            onPress={onDiscard}
+          />
+        )}
       </View>
       <EqualColumns>
         <Button
           variant="neutral"
-          label={t('outbox.discard.action')}
-          onPress={onDiscard}
+          label={openTarget ? t('outbox.view') : t('outbox.discard.action')}
+          onPress={openTarget ?? onDiscard}
         />
         {isFailed && (
           <Button

@@ -10,7 +10,7 @@ import { useItemSummary } from '../hooks/useItemSummary';
 
 export function QueuedItemRow({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation();
-  const { icon, title, detail } = useItemSummary(item);
+  const { icon, title, detail, openTarget } = useItemSummary(item);
   const isSending = useStore(useStores().sync.outbox.store, state =>
     state.sendingIds.includes(item.id),
   );
@@ -32,6 +32,7 @@ export function QueuedItemRow({ item }: { item: OutboxItem }): ReactElement {
       title={title}
       detail={detail}
       trailing={renderStatus()}
+      onPress={openTarget}
       maxLineCount={2}
     />
   );

@@ -9,6 +9,7 @@ export const outbox = {
   retrying: 'Retrying',
   failed: 'Not sent after 10 tries',
   rejectedToast: 'Not accepted: {{title}}. {{reason}}',
+  view: 'View',
   tryAgain: 'Try again',
   sendNow: 'Send now',
   empty: {
