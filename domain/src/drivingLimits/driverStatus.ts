@@ -1,0 +1,60 @@
+import {
+  findPeriodAt,
+  mergeActivitySources,
+  resolveTachoActivities,
+  type RecordedPeriod,
+  type StateEntry,
+  type TachoActivity,
+} from '../workingTime';
+import {
+  summariseRuleStates,
+  type DrivingLimits,
+} from './calculateDrivingLimits';
+import { evaluateRules, type RuleStates } from './evaluateRules';
+import { MAX_CREW_JOIN_DELAY_MS } from './legalLimits';
+import { buildTimeline } from './timeline';
+
+interface DriverStatusInput {
+  entries: StateEntry[];
+  tachoActivities: TachoActivity[];
+  now: string;
+  /** Since when two drivers are signed in on the device. Null for a lone driver. */
+  crewSince: string | null;
+}
+
+export interface DriverStatus {
+  rules: RuleStates;
+  limits: DrivingLimits;
+  /** What the limits count at this moment. Null when nothing is recorded for it. */
+  currentPeriod: RecordedPeriod | null;
+  tachoDataEndMs: number | null;
+}
+
+/** Merges a driver's log with their tachograph data, and applies the rules to the result. */
+export function calculateDriverStatus({
+  entries,
+  tachoActivities,
+  now,
+  crewSince,
+}: DriverStatusInput): DriverStatus {
+  const nowMs = Date.parse(now);
+  const tachoPeriods = resolveTachoActivities(tachoActivities).filter(
+    ({ startMs }) => startMs <= nowMs,
+  );
+  const periods = mergeActivitySources(entries, tachoPeriods);
+  const timeline = buildTimeline(periods, nowMs);
+  const dailyStartMs = timeline.currentDailyPeriod?.startMs ?? nowMs;
+  const multiManning =
+    crewSince !== null &&
+    Date.parse(crewSince) <= dailyStartMs + MAX_CREW_JOIN_DELAY_MS;
+  const rules = evaluateRules(timeline, multiManning);
+  const lastTachoPeriod = tachoPeriods.at(-1);
+  return {
+    rules,
+    limits: summariseRuleStates(rules),
+    currentPeriod: findPeriodAt(periods, nowMs) ?? null,
+    tachoDataEndMs: lastTachoPeriod
+      ? Math.min(lastTachoPeriod.endMs, nowMs)
+      : null,
+  };
+}
