@@ -12,6 +12,7 @@ import {
 import { sendError, sendNotFound } from './http/errorHandler';
 import { attachRealtime } from './realtime/attachRealtime';
 import { registerEndpoints } from './routes';
+import { attachTripSheetWorker } from './services/workingTime/tripSheetWorker';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -63,6 +64,7 @@ export async function startServer(
 
   await registerEndpoints(app, database);
   await attachRealtime(app, database, configuration.DATABASE_URL);
+  attachTripSheetWorker(app, database);
 
   const url = await app.listen({
     host: configuration.HOST,

@@ -4,6 +4,7 @@ import { requireSession } from '../http/authentication';
 import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
 import { registerHealthEndpoint } from './health';
 import { registerRouteEndpoints } from './routes';
+import { registerWorkingTimeEndpoints } from './workingTime';
 
 export async function registerEndpoints(
   app: FastifyInstance,
@@ -16,6 +17,7 @@ export async function registerEndpoints(
     requireSession(driverScope, database);
     registerAccountEndpoints(driverScope, database);
     registerRouteEndpoints(driverScope, database);
+    registerWorkingTimeEndpoints(driverScope, database);
     done();
   });
 }

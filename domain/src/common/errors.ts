@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
   another_route_active: 409,
   invalid_stop_transition: 409,
+  trip_sheet_accepted: 409,
   payload_too_large: 413,
   too_many_attempts: 429,
   internal_error: 500,

@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
 import type { RouteTables } from './routes';
+import type { WorkingTimeTables } from './workingTime';
 
-export type Tables = AccountTables & RouteTables;
+export type Tables = AccountTables & RouteTables & WorkingTimeTables;

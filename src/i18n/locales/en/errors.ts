@@ -5,6 +5,7 @@ export const errors = {
   not_found: 'Dispatch has removed this, or it is no longer yours.',
   another_route_active: 'Another route is already active.',
   invalid_stop_transition: 'Someone else changed this stop in the meantime.',
+  trip_sheet_accepted: 'Dispatch has already accepted this trip sheet.',
   payload_too_large: 'The file is larger than 20 MB.',
   file_missing: 'The file is no longer on this device.',
 };
