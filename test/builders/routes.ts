@@ -34,6 +34,9 @@ export function buildStop(fields: Partial<Stop> = {}): Stop {
     timeZone: null,
     plannedDriveMin: null,
     tasks: [],
+    documents: [],
+    scans: [],
+    signatures: [],
     ...fields,
   };
 }
@@ -52,6 +55,7 @@ export function buildRoute({
     status: 'assigned',
     createdAt: '2027-01-08T05:00:00.000Z',
     updatedAt: '2027-01-08T05:00:00.000Z',
+    files: [],
     stops: stops.map((stop, index) =>
       buildStop({ seq: index + 1, ...stop, routeId: id }),
     ),

@@ -5,6 +5,12 @@ import {
   instantSchema,
   positionSchema,
 } from '../common';
+import { routeFileSchema } from '../files';
+import {
+  signatureSchema,
+  stopDocumentSchema,
+  stopScanSchema,
+} from '../proof/schemas';
 
 export const MAX_SKIP_REASON_LENGTH = 500;
 const MAX_REORDERED_STOP_COUNT = 1_000;
@@ -39,6 +45,10 @@ const stopSchema = z.object({
   timeZone: z.string().nullable(),
   plannedDriveMin: z.number().nullable(),
   tasks: z.array(stopTaskSchema),
+  // The proof collected at the stop, oldest first.
+  documents: z.array(stopDocumentSchema),
+  scans: z.array(stopScanSchema),
+  signatures: z.array(signatureSchema),
 });
 export type Stop = z.infer<typeof stopSchema>;
 
@@ -52,6 +62,7 @@ export const routeSchema = z.object({
   updatedAt: z.string(),
   /** Sorted by `seq`. */
   stops: z.array(stopSchema),
+  files: z.array(routeFileSchema),
 });
 export type Route = z.infer<typeof routeSchema>;
 

@@ -1,0 +1,4 @@
+export * from './reducers';
+export * from './schemas';
+export * from './signaturePath';
+export * from './signatureStrokes';
