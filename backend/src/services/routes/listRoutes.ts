@@ -1,9 +1,14 @@
-import type { Route, Stop, StopTask } from '@kilopost/domain';
+import type { Route, RouteFile, Stop, StopTask } from '@kilopost/domain';
 import type { Expression, RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
 import { addToNow, formatInstant } from '../../database/expressions';
 import type { Caller } from '../accounts/callers';
+import {
+  selectStopDocuments,
+  selectStopScans,
+  selectStopSignatures,
+} from '../proof/listProof';
 
 const CLOSED_ROUTE_WINDOW = '14 days';
 
@@ -23,6 +28,7 @@ export function listRoutes(
       'created_at as createdAt',
       'updated_at as updatedAt',
       selectStops(database, eb.ref('routes.id')).as('stops'),
+      selectFiles(database, eb.ref('routes.id')).as('files'),
     ])
     .where('vehicle_id', '=', caller.vehicleId)
     .where(eb =>
@@ -34,6 +40,27 @@ export function listRoutes(
     .orderBy('created_at')
     .orderBy('id')
     .execute();
+}
+
+function selectFiles(
+  database: Database,
+  routeId: Expression<string>,
+): RawBuilder<RouteFile[]> {
+  return jsonArrayFrom(
+    database
+      .selectFrom('route_files')
+      .select([
+        'id',
+        'route_id as routeId',
+        'file_name as fileName',
+        'mime',
+        'size_bytes as sizeBytes',
+        'storage_key as storageKey',
+      ])
+      .where('route_id', '=', routeId)
+      .orderBy('file_name')
+      .orderBy('id'),
+  );
 }
 
 function selectStops(
@@ -65,6 +92,9 @@ function selectStops(
         'time_zone as timeZone',
         'planned_drive_min as plannedDriveMin',
         selectTasks(database, eb.ref('stops.id')).as('tasks'),
+        selectStopDocuments(database, eb.ref('stops.id')).as('documents'),
+        selectStopScans(database, eb.ref('stops.id')).as('scans'),
+        selectStopSignatures(database, eb.ref('stops.id')).as('signatures'),
       ])
       .where('route_id', '=', routeId)
       .orderBy('seq'),
