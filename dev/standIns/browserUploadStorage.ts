@@ -1,25 +1,20 @@
 import type { UploadStorage } from '../../src/shared/services/UploadStorage';
+import { BrowserDirectory } from './BrowserDirectory';
 
-const CACHE_NAME = 'uploads';
+const directory = new BrowserDirectory('uploads');
 
-/** Keeps files in the Cache API, which survives a reload as the phone's disk does. */
 export const browserUploadStorage: UploadStorage = {
-  async hasFile(name) {
-    return (await caches.match(name, { cacheName: CACHE_NAME })) !== undefined;
-  },
-
+  importFile: (temporaryUri, name) => directory.importFile(temporaryUri, name),
+  removeTemporaryFile: temporaryUri =>
+    Promise.resolve(URL.revokeObjectURL(temporaryUri)),
+  writeText: (name, text) => directory.writeFile(name, new Blob([text])),
+  hasFile: async name => (await directory.listNames()).includes(name),
+  getUri: async name => URL.createObjectURL(await directory.readFile(name)),
   async appendToForm(form, { name, fileName, mime }) {
-    const response = await caches.match(name, { cacheName: CACHE_NAME });
-    if (!response) {
-      throw new Error(`The file "${name}" does not exist`);
-    }
     form.append(
       'file',
-      new File([await response.blob()], fileName, { type: mime }),
+      new File([await directory.readFile(name)], fileName, { type: mime }),
     );
   },
-
-  async removeFile(name) {
-    await (await caches.open(CACHE_NAME)).delete(name);
-  },
+  removeFile: name => directory.removeFile(name),
 };
