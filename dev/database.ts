@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import { sql } from 'kysely';
 import { runWithDatabase } from '../backend/src/commandLine';
-import { readConfiguration } from '../backend/src/configuration';
+import { readDatabaseUrl } from '../backend/src/configuration';
 import type { Database } from '../backend/src/database/connection';
 
 /** Returns DATABASE_URL, or else the database kilopost_dev on the local server. */
@@ -10,7 +10,7 @@ export function getDevDatabaseUrl(): string {
   const databaseUrl =
     process.env.DATABASE_URL ||
     `postgres://${user}@localhost:5432/kilopost_dev`;
-  return readConfiguration({ DATABASE_URL: databaseUrl }).DATABASE_URL;
+  return readDatabaseUrl({ DATABASE_URL: databaseUrl });
 }
 
 export function replaceDatabaseName(

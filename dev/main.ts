@@ -7,6 +7,7 @@ import { runProgram } from '../backend/src/commandLine';
 import { readConfiguration } from '../backend/src/configuration';
 import { startServer } from '../backend/src/server';
 import { getDevDatabaseUrl } from './database';
+import { getDevFileStorageDirectory } from './fileStorageDirectory';
 import { createDispatchPlugin } from './preview/dispatchPlugin';
 import { createViteConfig } from './preview/viteConfig';
 import { prepareDevDatabase } from './seed/prepareDevDatabase';
@@ -34,6 +35,7 @@ runProgram(async () => {
       LOG_LEVEL: 'warn',
       ...process.env,
       DATABASE_URL: databaseUrl,
+      FILE_STORAGE_DIRECTORY: getDevFileStorageDirectory(),
     }),
   );
   const preview = await createServer(

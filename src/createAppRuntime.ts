@@ -33,6 +33,7 @@ export function createAppRuntime(services: Services): AppRuntime {
       startAlerts(stores),
       startRejectionToasts(stores),
       stores.position.startTracking(),
+      stores.files.startCaching(),
       stores.sync.startSync(),
     ];
     stores.startup.setState({ status: 'ready' });

@@ -4,6 +4,9 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string('Required, for example postgres://user:password@host:5432/kilopost')
     .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  FILE_STORAGE_DIRECTORY: z
+    .string('Required, for example /var/lib/kilopost/files')
+    .min(1),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.stringbool().default(false),
@@ -14,10 +17,25 @@ const environmentSchema = z.object({
 
 export type Configuration = z.infer<typeof environmentSchema>;
 
-export function readConfiguration(
-  environment: Record<string, string | undefined>,
-): Configuration {
-  const result = environmentSchema.safeParse(environment);
+type Environment = Record<string, string | undefined>;
+
+export function readConfiguration(environment: Environment): Configuration {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** Reads the only variable that the command-line tools need. */
+export function readDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(
+    environmentSchema.pick({ DATABASE_URL: true }),
+    environment,
+  ).DATABASE_URL;
+}
+
+function parseEnvironment<Result>(
+  schema: z.ZodType<Result>,
+  environment: Environment,
+): Result {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     throw new Error(
       `Invalid environment variables:\n${z.prettifyError(result.error)}`,

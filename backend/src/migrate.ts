@@ -1,10 +1,10 @@
 import { runProgram, runWithDatabase } from './commandLine';
-import { readConfiguration } from './configuration';
+import { readDatabaseUrl } from './configuration';
 import { migrateDatabase } from './database/migrator';
 
 runProgram(async () => {
-  const { DATABASE_URL } = readConfiguration(process.env);
-  const migrationNames = await runWithDatabase(DATABASE_URL, migrateDatabase);
+  const databaseUrl = readDatabaseUrl(process.env);
+  const migrationNames = await runWithDatabase(databaseUrl, migrateDatabase);
   console.log(
     migrationNames.length > 0
       ? `Applied ${migrationNames.join(', ')}`

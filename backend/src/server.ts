@@ -13,6 +13,7 @@ import { sendError, sendNotFound } from './http/errorHandler';
 import { attachRealtime } from './realtime/attachRealtime';
 import { registerEndpoints } from './routes';
 import { attachTripSheetWorker } from './services/workingTime/tripSheetWorker';
+import { registerFileEndpoints } from './routes/files';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 
@@ -63,6 +64,11 @@ export async function startServer(
   });
 
   await registerEndpoints(app, database);
+  await registerFileEndpoints(
+    app,
+    database,
+    configuration.FILE_STORAGE_DIRECTORY,
+  );
   await attachRealtime(app, database, configuration.DATABASE_URL);
   attachTripSheetWorker(app, database);
 

@@ -5,6 +5,16 @@ import {
   getSession,
   type AccountTables,
 } from './accounts';
+import {
+  createFileEndpoints,
+  createFileTables,
+  type FileTables,
+} from './files';
+import {
+  createProofEndpoints,
+  createProofTables,
+  type ProofTables,
+} from './proof';
 import { routeRequest, type Endpoint } from './router';
 import {
   createRouteEndpoints,
@@ -12,7 +22,7 @@ import {
   type RouteTables,
 } from './routes';
 
-type Tables = AccountTables & RouteTables;
+type Tables = AccountTables & FileTables & ProofTables & RouteTables;
 
 /** A stand-in for the backend with one test company. Tests read and change `tables` directly. */
 export interface InMemoryBackend {
@@ -25,10 +35,14 @@ export function createInMemoryBackend(): InMemoryBackend {
   const tables: Tables = {
     ...createAccountTables(),
     ...createRouteTables(),
+    ...createFileTables(),
+    ...createProofTables(),
   };
   const endpoints = [
     ...createAccountEndpoints(tables),
     ...createRouteEndpoints(tables),
+    ...createFileEndpoints(tables),
+    ...createProofEndpoints(tables),
   ];
 
   function getDriverId(sessionToken: string): string {

@@ -20,7 +20,7 @@ export interface Endpoint {
   /** An Express-style pattern such as /stops/:id. */
   path: string;
   isPublic?: boolean;
-  /** Returns the response body, or throws a RequestError or ZodError. */
+  /** Returns a JSON body or a whole Response, or throws a RequestError or ZodError. */
   handleRequest: (request: EndpointRequest) => unknown;
 }
 
@@ -44,6 +44,9 @@ export function routeRequest(
       sessionToken,
       driverId: endpoint.isPublic ? '' : getDriverId(sessionToken),
     });
+    if (result instanceof Response) {
+      return result;
+    }
     const etag = hashToUuid(JSON.stringify(result), hashToUuid.URL);
     return headers.get('if-none-match') === etag
       ? buildResponse(304, null, etag)

@@ -3,11 +3,18 @@ import type { Services } from '../../src/shared/services/Services';
 import { createSocketPushChannel } from '../../src/sync/live/socketPushChannel';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserNotifications } from './BrowserNotifications';
+import { browserFileCache } from './browserFileCache';
+import {
+  browserFilePickers,
+  browserFileViewer,
+  BrowserPdfView,
+} from './browserFiles';
 import { browserPermissions } from './browserPermissions';
 import { BrowserSpeaker } from './BrowserSpeaker';
 import { browserUploadStorage } from './browserUploadStorage';
 import { logDeviceEvent } from './deviceLog';
 import { isSwitchOn, subscribeToSwitch } from './deviceSwitches';
+import { SketchCameraView } from './SketchCameraView';
 import { SketchMapView } from './SketchMapView';
 
 /** On the A6 between the Czech border and Nuremberg. */
@@ -23,6 +30,9 @@ export function createBrowserServices(): Services {
     logger: console,
     storage: createAsyncStorage('kilopost'),
     uploadStorage: browserUploadStorage,
+    fileCache: browserFileCache,
+    filePickers: browserFilePickers,
+    fileViewer: browserFileViewer,
     fetch: (url, init) =>
       isSwitchOn('airplaneMode')
         ? Promise.reject(new TypeError('Network request failed'))
@@ -63,5 +73,7 @@ export function createBrowserServices(): Services {
     },
     MapView: SketchMapView,
     DateTimePicker: BrowserDateTimePicker,
+    CameraView: SketchCameraView,
+    PdfView: BrowserPdfView,
   };
 }

@@ -6,14 +6,19 @@ import {
 import { getTimeZone } from 'react-native-localize';
 import type { PushChannel } from '../shared/services/PushChannel';
 import type { Services } from '../shared/services/Services';
+import { CameraView } from './cameraView';
 import { readBuildConfiguration } from './configuration';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './dateTimePicker';
+import { fileCache } from './fileCache';
+import { filePickers } from './filePickers';
+import { fileViewer } from './fileViewer';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocationProvider } from './location';
 import { createMapView } from './mapView';
 import { createNotifications } from './notifications';
+import { PdfView } from './pdfView';
 import { createPermissions } from './permissions';
 import { speaker } from './speaker';
 import { uploadStorage } from './uploadStorage';
@@ -29,6 +34,9 @@ export function createNativeServices(
     // A named store: the default export is the legacy one, which Android caps at 6 MB.
     storage: createAsyncStorage('kilopost'),
     uploadStorage,
+    fileCache,
+    filePickers,
+    fileViewer,
     fetch,
     connectivity: createConnectivity(lifecycle),
     pushChannel: createPushChannel(apiUrl),
@@ -42,5 +50,7 @@ export function createNativeServices(
     links,
     MapView: mapboxAccessToken ? createMapView(mapboxAccessToken) : null,
     DateTimePicker,
+    CameraView,
+    PdfView,
   };
 }

@@ -5,6 +5,7 @@ import type { Services } from '../shared/services/Services';
 import { SyncEngine } from '../sync/SyncEngine';
 import { createAnnouncer, type Announcer } from './announcer';
 import { createAuthStore, type AuthStore } from './authStore';
+import { createFilesStore, type FilesStore } from './files/filesStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -16,6 +17,7 @@ export interface AppStores {
   startup: StoreApi<{ status: 'loading' | 'ready' | 'failed' }>;
   announcer: Announcer;
   auth: AuthStore;
+  files: FilesStore;
   position: PositionStore;
   routes: RoutesStore;
   settings: SettingsStore;
@@ -27,12 +29,14 @@ export function createAppStores(services: Services): AppStores {
   const sync = new SyncEngine(services);
   const position = createPositionStore(sync);
   const routes = createRoutesStore(sync, position);
+  const files = createFilesStore(sync, routes.collection);
   return {
     i18n,
     sync,
     startup: createStore(() => ({ status: 'loading' })),
     announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
+    files,
     position,
     routes,
     settings: createSettingsStore(sync),

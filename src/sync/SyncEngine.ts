@@ -1,6 +1,7 @@
 import { profileSchema, type Profile } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
 import type { Services } from '../shared/services/Services';
+import type { StoredFile } from '../shared/services/UploadStorage';
 import type { Unsubscribe } from '../shared/utils/emitter';
 import { ApiClient } from './api/ApiClient';
 import { SignedOutError } from './api/errors';
@@ -38,6 +39,8 @@ type AnyStoredValue = Pick<
   'lifetime' | 'loadValue' | 'resetValue'
 >;
 
+type UploadHandler = (file: StoredFile, storageKey: string) => Promise<void>;
+
 /** Connects storage, sessions, collections and the outbox. Stores register their data here. */
 export class SyncEngine {
   readonly storage: DeviceStorage;
@@ -50,6 +53,7 @@ export class SyncEngine {
   private readonly collections = new Set<AnyCollection>();
   private readonly writeKinds = new Map<string, AnyWriteKind>();
   private readonly storedValues: AnyStoredValue[] = [];
+  private readonly uploadHandlers: UploadHandler[] = [];
 
   constructor(readonly services: Services) {
     this.storage = new DeviceStorage(services.storage, services.logger);
@@ -106,6 +110,11 @@ export class SyncEngine {
     const storedValue = new StoredValue(definition, this.storage);
     this.storedValues.push(storedValue);
     return storedValue;
+  }
+
+  /** `handleUpload` runs after each upload, while the file is still on the device. It must not reject. */
+  addUploadHandler(handleUpload: UploadHandler): void {
+    this.uploadHandlers.push(handleUpload);
   }
 
   /** Reads everything that was registered from the device. It makes no network call. */
@@ -169,6 +178,9 @@ export class SyncEngine {
         item.file,
       );
       await this.outbox.updateItem(item.id, { storageKey });
+      for (const handleUpload of this.uploadHandlers) {
+        await handleUpload(item.file, storageKey);
+      }
       return this.deliverItem({ ...item, storageKey });
     }
     const request = this.writeKinds.get(item.kind)?.buildRequest(item);

@@ -1,7 +1,10 @@
 import type { Position } from '@kilopost/domain';
 import { createScriptedPushChannel } from '../../dev/scriptedPushChannel';
 import type { Services } from '../../src/shared/services/Services';
+import { createFakeCamera } from './createFakeCamera';
 import { createFakeView } from './createFakeView';
+import { FakeFileCache } from './FakeFileCache';
+import { FakeFilePickers, FakeFileViewer } from './fakeFiles';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
@@ -30,11 +33,15 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     getFix: async () =>
       location.position && { ...location.position, timestamp: Date.now() },
   };
+  const { camera, CameraView } = createFakeCamera();
   const services = {
     configuration: { apiUrl: 'https://kilopost.test' },
     logger,
     storage: new FakeStorage(),
     uploadStorage: new FakeUploadStorage(),
+    fileCache: new FakeFileCache(network.fetch),
+    filePickers: new FakeFilePickers(),
+    fileViewer: new FakeFileViewer(),
     fetch: network.fetch,
     connectivity: network,
     pushChannel: createScriptedPushChannel(),
@@ -48,6 +55,8 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     links: new FakeLinks(),
     MapView: createFakeView('map-view'),
     DateTimePicker: createFakeView('date-time-picker'),
+    CameraView,
+    PdfView: createFakeView('pdf-view'),
   } satisfies Services;
-  return { ...services, network };
+  return { ...services, camera, network };
 }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { CompiledQuery } from 'kysely';
 import { readConfiguration } from '../../backend/src/configuration';
 import { createDatabase } from '../../backend/src/database/connection';
@@ -30,6 +33,9 @@ export async function startTestBackend() {
   await migrateDatabase(database);
   const environment = {
     DATABASE_URL: databaseUrl,
+    FILE_STORAGE_DIRECTORY: await mkdtemp(
+      path.join(tmpdir(), 'kilopost-test-'),
+    ),
     PORT: '0',
     LOG_LEVEL: 'error',
   };
@@ -59,6 +65,7 @@ export async function startTestBackend() {
       await server.close();
       await database.destroy();
       await dropDatabase(databaseUrl);
+      await rm(environment.FILE_STORAGE_DIRECTORY, { recursive: true });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { runProgram, runWithDatabase } from '../commandLine';
-import { readConfiguration } from '../configuration';
+import { readDatabaseUrl } from '../configuration';
 import { runAdminCommand } from './commands';
 
 async function readInputLine(): Promise<string> {
@@ -13,8 +13,8 @@ async function readInputLine(): Promise<string> {
 }
 
 runProgram(async () => {
-  const { DATABASE_URL } = readConfiguration(process.env);
-  const output = await runWithDatabase(DATABASE_URL, database =>
+  const databaseUrl = readDatabaseUrl(process.env);
+  const output = await runWithDatabase(databaseUrl, database =>
     runAdminCommand(database, process.argv.slice(2), readInputLine),
   );
   console.log(output);

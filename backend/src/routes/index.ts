@@ -3,6 +3,7 @@ import type { Database } from '../database/connection';
 import { requireSession } from '../http/authentication';
 import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
 import { registerHealthEndpoint } from './health';
+import { registerProofEndpoints } from './proof';
 import { registerRouteEndpoints } from './routes';
 import { registerWorkingTimeEndpoints } from './workingTime';
 
@@ -18,6 +19,7 @@ export async function registerEndpoints(
     registerAccountEndpoints(driverScope, database);
     registerRouteEndpoints(driverScope, database);
     registerWorkingTimeEndpoints(driverScope, database);
+    registerProofEndpoints(driverScope, database);
     done();
   });
 }

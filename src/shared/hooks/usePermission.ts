@@ -5,6 +5,8 @@ import { useServices } from '../services/ServicesContext';
 interface Permission {
   /** Null until the first check has answered. */
   status: PermissionStatus | null;
+  /** Whether the driver refused the last prompt that this hook showed. */
+  wasDenied: boolean;
   /** Shows the system prompt, or opens the system settings when no prompt is possible. */
   requestAccess: () => void;
 }
@@ -13,6 +15,7 @@ interface Permission {
 export function usePermission(name: PermissionName): Permission {
   const { lifecycle, logger, permissions } = useServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const [wasDenied, setWasDenied] = useState(false);
   const logFailure = useCallback(
     (error: unknown) =>
       logger.warn(`Could not access the permission "${name}"`, error),
@@ -27,13 +30,18 @@ export function usePermission(name: PermissionName): Permission {
     return lifecycle.onChange(refreshStatus);
   }, [lifecycle, logFailure, name, permissions]);
 
+  function applyPromptResult(result: PermissionStatus): void {
+    setStatus(result);
+    setWasDenied(result !== 'granted');
+  }
+
   function requestAccess(): void {
     const request =
       status === 'requestable'
-        ? permissions.request(name).then(setStatus)
+        ? permissions.request(name).then(applyPromptResult)
         : permissions.openSettings();
     request.catch(logFailure);
   }
 
-  return { status, requestAccess };
+  return { status, wasDenied, requestAccess };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CameraViewProps } from './camera';
 import type { Notifications, Speaker } from './alerts';
 import type {
   Connectivity,
@@ -11,6 +12,7 @@ import type {
   Logger,
   Permissions,
 } from './device';
+import type { FileCache, FilePickers, FileViewer, PdfViewProps } from './files';
 import type { DateTimePickerProps, MapViewProps } from './nativeViews';
 import type { PushChannel } from './PushChannel';
 import type { UploadStorage } from './UploadStorage';
@@ -21,6 +23,9 @@ export interface Services {
   logger: Logger;
   storage: KeyValueStorage;
   uploadStorage: UploadStorage;
+  fileCache: FileCache;
+  filePickers: FilePickers;
+  fileViewer: FileViewer;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   connectivity: Connectivity;
   pushChannel: PushChannel;
@@ -35,4 +40,6 @@ export interface Services {
   /** Null when the build has no map token. */
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  CameraView: ComponentType<CameraViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
 }

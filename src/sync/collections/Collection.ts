@@ -102,7 +102,9 @@ export class Collection<Data> {
         data: this.applyItem(this.getOwnerView(ownerId).data, item),
       });
     }
-    if (type === 'rejected' || type === 'discarded') {
+    // The view applied an item with a file before its storage key was known.
+    const hasNewStorageKey = type === 'sent' && item.file !== null;
+    if (type === 'rejected' || type === 'discarded' || hasNewStorageKey) {
       this.rebuildView(ownerId);
     }
     // After the last pending write, fetch what the backend made of them.

@@ -1,7 +1,9 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
+import { camera } from './camera';
 import { common } from './common';
 import { errors } from './errors';
+import { files } from './files';
 import { formats } from './formats';
 import { home } from './home';
 import { navigationApps } from './navigationApps';
@@ -14,8 +16,10 @@ import { stops } from './stops';
 export const en = {
   alerts,
   auth,
+  camera,
   common,
   errors,
+  files,
   formats,
   home,
   navigationApps,
