@@ -1,7 +1,7 @@
 import {
-  MAX_LITRES,
+  LITRES_RANGE,
   MAX_ODOMETER_KM,
-  MAX_PRICE_PER_LITRE,
+  PRICE_RANGE,
   type NumberErrorCode,
 } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
@@ -16,9 +16,9 @@ export function translateNumberError(
     case 'odometer_out_of_range':
       return t(`numberErrors.${errorCode}`, { maximum: MAX_ODOMETER_KM });
     case 'litres_out_of_range':
-      return t(`numberErrors.${errorCode}`, { maximum: MAX_LITRES });
+      return t(`numberErrors.${errorCode}`, { maximum: LITRES_RANGE.maximum });
     case 'price_out_of_range':
-      return t(`numberErrors.${errorCode}`, { maximum: MAX_PRICE_PER_LITRE });
+      return t(`numberErrors.${errorCode}`, { maximum: PRICE_RANGE.maximum });
     case 'litres_ambiguous': {
       // Both readings are shown as the parser accepts them: without grouping,
       // and with at most two decimals.

@@ -1,12 +1,24 @@
 import { normalizeNumberText, parseDecimal } from './parseDecimal';
-import type { ParseResult } from './parseResult';
+import type { NumberErrorCode, ParseResult } from './parseResult';
 
 export const MAX_ODOMETER_KM = 9_999_999;
-export const MAX_LITRES = 1_500;
-export const MAX_PRICE_PER_LITRE = 9_999;
-/** The number of fraction digits that are stored. */
-export const LITRES_SCALE = 3;
-export const PRICE_SCALE = 4;
+
+/** The decimals above 0 and up to `maximum`, with at most `scale` fraction digits. */
+export interface DecimalRange {
+  maximum: number;
+  scale: number;
+  errorCode: NumberErrorCode;
+}
+export const LITRES_RANGE: DecimalRange = {
+  maximum: 1_500,
+  scale: 3,
+  errorCode: 'litres_out_of_range',
+};
+export const PRICE_RANGE: DecimalRange = {
+  maximum: 9_999,
+  scale: 4,
+  errorCode: 'price_out_of_range',
+};
 
 const DISTANCE_UNIT = / ?(km|км)\.?$/i;
 const VOLUME_UNIT = / ?(l|lt|ltr|lit(re|er)s?|л)\.?$/i;
@@ -23,6 +35,25 @@ const EMPTY_FRACTION = /[.,]-+$/;
 
 function countFractionDigits(decimal: string): number {
   return decimal.split('.')[1]?.length ?? 0;
+}
+
+export function findRangeError(
+  decimal: string,
+  { maximum, scale, errorCode }: DecimalRange,
+): NumberErrorCode | null {
+  if (Number(decimal) <= 0 || Number(decimal) > maximum) {
+    return errorCode;
+  }
+  return countFractionDigits(decimal) > scale ? 'too_many_decimals' : null;
+}
+
+function parseDecimalInRange(
+  text: string,
+  range: DecimalRange,
+): ParseResult<string> {
+  const result = parseDecimal(text);
+  const errorCode = 'value' in result && findRangeError(result.value, range);
+  return errorCode ? { errorCode } : result;
 }
 
 /** Parses a reading in kilometres. "100,000", "100.000" and "100 000" are all 100000. */
@@ -47,40 +78,21 @@ export function parseOdometer(text: string): ParseResult<number> {
     : { value: Math.floor(kilometres) };
 }
 
-/** Parses a volume above 0 and up to `MAX_LITRES` into decimal text. */
+/** Parses a volume in `LITRES_RANGE` into decimal text. */
 export function parseLitres(text: string): ParseResult<string> {
   const numberText = normalizeNumberText(text).replace(VOLUME_UNIT, '');
   // "412,500" is not ambiguous, because no tank holds 412500 litres.
   if (/^\+? ?0*[1-9][.,]\d{3}$/.test(numberText)) {
     return { errorCode: 'litres_ambiguous' };
   }
-  const result = parseDecimal(numberText);
-  if ('errorCode' in result) {
-    return result;
-  }
-  if (Number(result.value) <= 0 || Number(result.value) > MAX_LITRES) {
-    return { errorCode: 'litres_out_of_range' };
-  }
-  return countFractionDigits(result.value) > LITRES_SCALE
-    ? { errorCode: 'too_many_decimals' }
-    : result;
+  return parseDecimalInRange(numberText, LITRES_RANGE);
 }
 
 /** Parses a price per litre into decimal text. Pumps show three decimals, so "1,600" is 1.600. */
 export function parsePrice(text: string): ParseResult<string> {
-  const result = parseDecimal(
-    normalizeNumberText(text)
-      .replace(PER_LITRE, '')
-      .replace(CURRENCY, '')
-      .replace(EMPTY_FRACTION, ''),
-  );
-  if ('errorCode' in result) {
-    return result;
-  }
-  if (Number(result.value) <= 0 || Number(result.value) > MAX_PRICE_PER_LITRE) {
-    return { errorCode: 'price_out_of_range' };
-  }
-  return countFractionDigits(result.value) > PRICE_SCALE
-    ? { errorCode: 'too_many_decimals' }
-    : result;
+  const numberText = normalizeNumberText(text)
+    .replace(PER_LITRE, '')
+    .replace(CURRENCY, '')
+    .replace(EMPTY_FRACTION, '');
+  return parseDecimalInRange(numberText, PRICE_RANGE);
 }

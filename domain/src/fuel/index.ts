@@ -1,0 +1,6 @@
+export * from './amounts';
+export * from './directives';
+export * from './months';
+export * from './records';
+export * from './schemas';
+export * from './stations';
