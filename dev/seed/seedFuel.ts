@@ -1,4 +1,4 @@
-import { getValidityDay, type FuelDirectiveItem } from '@kilopost/domain';
+import { getDayAt, type FuelDirectiveItem } from '@kilopost/domain';
 import type { Database } from '../../backend/src/database/connection';
 import {
   insertFuelDirective,
@@ -81,8 +81,8 @@ export function buildSampleDirective(
 ): DirectiveDraft {
   const { timeZone } = TEST_COMPANY;
   return {
-    validFrom: getValidityDay(getTimeOnDay(firstDayOffset, '12:00'), timeZone),
-    validTo: getValidityDay(getTimeOnDay(lastDayOffset, '12:00'), timeZone),
+    validFrom: getDayAt(getTimeOnDay(firstDayOffset, '12:00'), timeZone),
+    validTo: getDayAt(getTimeOnDay(lastDayOffset, '12:00'), timeZone),
     items: STATIONS,
   };
 }

@@ -2,7 +2,7 @@ import {
   DAY_MS,
   fuelRecordCorrectionSchema,
   fuelRecordQuerySchema,
-  getValidityDay,
+  getDayAt,
   newFuelRecordSchema,
   toIsoString,
 } from '@kilopost/domain';
@@ -28,7 +28,7 @@ export function registerFuelEndpoints(api: Api, database: Database): void {
     return listFuelDirectives(
       database,
       caller.vehicleId,
-      getValidityDay(windowStart, 'UTC'),
+      getDayAt(windowStart, 'UTC'),
     );
   });
 

@@ -104,6 +104,10 @@ describe('POST /fuel-records', () => {
     });
   });
 
+  it('rejects a receipt that was never uploaded', async () => {
+    expect((await postRecord({ receiptKey: randomUUID() })).status).toBe(404);
+  });
+
   it('rejects a time in the future', async () => {
     expect((await postRecord({ at: '2199-01-01T00:00:00Z' })).body.code).toBe(
       'refuel_in_future',

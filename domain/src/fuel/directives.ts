@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import type { Position } from '../common';
+import { getDayAt } from '../workingTime';
 import type { FuelDirective, FuelDirectiveItem, FuelRecord } from './schemas';
 import {
   getDistanceMetres,
@@ -26,11 +26,6 @@ export type DirectiveFlags = Pick<
   FuelRecord,
   'outsideDirective' | 'exceedsMaxLitres'
 >;
-
-/** Returns the day of the ISO time `at` in the format of `validFrom` and `validTo`. */
-export function getValidityDay(at: string, timeZone: string): string {
-  return moment.tz(at, timeZone).format('YYYY-MM-DD');
-}
 
 /** Returns the newest directive that is valid on `day` (YYYY-MM-DD). */
 export function findDirectiveOnDay(
@@ -133,7 +128,7 @@ export function getStationVisit(
   timeZone: string,
 ): StationVisit {
   return {
-    directive: findDirectiveOnDay(directives, getValidityDay(at, timeZone)),
+    directive: findDirectiveOnDay(directives, getDayAt(at, timeZone)),
     stationName: station,
     position: lat === null || lon === null ? null : { lat, lon },
   };

@@ -42,6 +42,7 @@ create table fuel_records (
   created_at instant not null default now(),
   corrected_at instant,
   constraint fuel_records_position check ((lat is null) = (lon is null)),
+  foreign key (receipt_key, company_id) references files (storage_key, company_id),
   foreign key (vehicle_id, company_id) references vehicles (id, company_id),
   foreign key (driver_id, company_id) references drivers (id, company_id)
 );

@@ -1,7 +1,7 @@
 import {
   getDirectiveFlags,
   getStationVisit,
-  getValidityDay,
+  getDayAt,
   type DirectiveFlags,
   type FuelRecord,
   type FuelRecordCorrection,
@@ -11,6 +11,7 @@ import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/RequestError';
 import type { Caller } from '../accounts/callers';
 import { resolveVehicleId } from '../accounts/vehicleAccess';
+import { getFileRecord } from '../files/fileRecords';
 import { assertRefuelIsPossible } from './assertRefuelIsPossible';
 import { getCompanyTimeZone } from './getCompanyTimeZone';
 import { listFuelDirectives } from './listFuelDirectives';
@@ -119,7 +120,7 @@ async function calculateFlags(
   refuel: Refuel,
 ): Promise<DirectiveFlags> {
   const timeZone = await getCompanyTimeZone(database, caller.companyId);
-  const day = getValidityDay(refuel.at, timeZone);
+  const day = getDayAt(refuel.at, timeZone);
   const directives = await listFuelDirectives(
     database,
     refuel.vehicleId,
@@ -138,6 +139,10 @@ async function saveRefuel(
   refuel: Refuel,
 ): Promise<FuelRecord> {
   assertRefuelIsPossible(await listRelatedRecords(transaction, refuel), refuel);
+  if (refuel.receiptKey) {
+    // Throws `not_found` unless the file is the company's.
+    await getFileRecord(transaction, caller.companyId, refuel.receiptKey);
+  }
   const flags = await calculateFlags(transaction, caller, refuel);
   const columns = {
     at: refuel.at,
