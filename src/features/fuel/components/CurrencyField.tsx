@@ -1,0 +1,66 @@
+import type { FuelRecord } from '@kilopost/domain';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  ChoiceSheet,
+  type Choice,
+} from '../../../shared/components/ChoiceSheet';
+import { PickerField } from '../../../shared/components/PickerField';
+import type { RefuelControl } from '../refuelFormSchema';
+
+interface CurrencyFieldProps {
+  control: RefuelControl;
+  /** Newest first. Their currencies lead the list. */
+  records: FuelRecord[];
+}
+
+export function CurrencyField({
+  control,
+  records,
+}: CurrencyFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'currency' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function listChoices(): Choice<string>[] {
+    const names: Record<string, string> = t('fuel.currencies', {
+      returnObjects: true,
+    });
+    const codes = new Set([
+      ...records.map(record => record.currency),
+      ...Object.keys(names),
+    ]);
+    return Array.from(codes, code => ({
+      value: code,
+      title: code,
+      detail: names[code],
+    }));
+  }
+
+  function selectCurrency(currency: string): void {
+    setIsSheetOpen(false);
+    field.onChange(currency);
+    // Marks the field as touched, so that a station suggestion leaves it alone.
+    field.onBlur();
+  }
+
+  return (
+    <>
+      <PickerField
+        label={t('fuel.form.currency')}
+        valueText={field.value}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ChoiceSheet
+          title={t('fuel.form.currency')}
+          choices={listChoices()}
+          selectedValue={field.value}
+          onSelect={selectCurrency}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { LoadPlaceholder } from '../../../shared/components/LoadState';
+import { Screen } from '../../../shared/components/Screen';
+import { useCollection } from '../../../store/hooks/useCollection';
+import { useStores } from '../../../store/hooks/useStores';
+
+/** The screen while the driver has no vehicle, or it is not known yet. */
+export function FuelUnavailable(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useCollection(useStores().sync.profile);
+  return (
+    <Screen title={t('fuel.title')}>
+      {profile.isLoaded ? (
+        <EmptyState
+          icon="truck-alert-outline"
+          tone="warning"
+          title={t('fuel.noVehicle.title')}
+          text={t('fuel.noVehicle.text')}
+        />
+      ) : (
+        <LoadPlaceholder status={profile} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { FuelRecord } from '@kilopost/domain';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../shared/components/Chip';
+import { SPACING } from '../../../shared/theme';
+import type { SyncStatus } from '../buildLogEntries';
+
+type ChipProps = ComponentProps<typeof Chip>;
+
+const STATUS_APPEARANCES: Record<SyncStatus, Omit<ChipProps, 'text'>> = {
+  sent: { tone: 'success', icon: 'check' },
+  queued: { tone: 'textSecondary', icon: 'clock-outline' },
+  failed: { tone: 'danger', icon: 'cloud-alert-outline' },
+  rejected: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+export function getStatusChip(t: TFunction, status: SyncStatus): ChipProps {
+  return {
+    ...STATUS_APPEARANCES[status],
+    text: t(`fuel.record.statuses.${status}`),
+  };
+}
+
+export function getFlagChips(t: TFunction, record: FuelRecord): ChipProps[] {
+  return [
+    record.outsideDirective && t('fuel.outsideDirective'),
+    record.exceedsMaxLitres && t('fuel.overLimit'),
+  ]
+    .filter(text => text !== false)
+    .map(text => ({ tone: 'warning', icon: 'alert-outline', text }));
+}
+
+export function RecordChips({
+  chips,
+}: {
+  chips: ChipProps[];
+}): ReactElement | null {
+  if (chips.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.chips}>
+      {chips.map(chip => (
+        <Chip key={chip.text} {...chip} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

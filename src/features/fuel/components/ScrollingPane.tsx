@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+/** Holds what a pane shows in place of its list, which can be taller than a landscape window. */
+export function ScrollingPane({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
