@@ -20,7 +20,7 @@ const nodeProject = {
   roots: ['<rootDir>/domain', '<rootDir>/backend', '<rootDir>/dev'],
   testEnvironment: 'node',
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -29,6 +29,7 @@ const nodeProject = {
       },
     ],
   },
+  transformIgnorePatterns: ['node_modules/(?!uuid/)'],
 };
 
 module.exports = {

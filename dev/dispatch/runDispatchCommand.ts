@@ -9,9 +9,13 @@ import {
   TEST_PLATE,
 } from '../testLogins';
 import type { DispatchCommand, DispatchOutput } from './DispatchCommand';
+import { FUEL_COMMANDS } from './fuelCommands';
 import { ROUTE_COMMANDS } from './routeCommands';
 
-export const DISPATCH_COMMANDS: DispatchCommand[] = [...ROUTE_COMMANDS];
+export const DISPATCH_COMMANDS: DispatchCommand[] = [
+  ...ROUTE_COMMANDS,
+  ...FUEL_COMMANDS,
+];
 
 /** Runs a command against the test company, in one transaction. */
 export async function runDispatchCommand(

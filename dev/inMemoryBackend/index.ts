@@ -10,6 +10,7 @@ import {
   createFileTables,
   type FileTables,
 } from './files';
+import { createFuelEndpoints, createFuelTables, type FuelTables } from './fuel';
 import {
   createProofEndpoints,
   createProofTables,
@@ -22,7 +23,11 @@ import {
   type RouteTables,
 } from './routes';
 
-type Tables = AccountTables & FileTables & ProofTables & RouteTables;
+type Tables = AccountTables &
+  FileTables &
+  FuelTables &
+  ProofTables &
+  RouteTables;
 
 /** A stand-in for the backend with one test company. Tests read and change `tables` directly. */
 export interface InMemoryBackend {
@@ -34,12 +39,14 @@ export interface InMemoryBackend {
 export function createInMemoryBackend(): InMemoryBackend {
   const tables: Tables = {
     ...createAccountTables(),
+    ...createFuelTables(),
     ...createRouteTables(),
     ...createFileTables(),
     ...createProofTables(),
   };
   const endpoints = [
     ...createAccountEndpoints(tables),
+    ...createFuelEndpoints(tables),
     ...createRouteEndpoints(tables),
     ...createFileEndpoints(tables),
     ...createProofEndpoints(tables),

@@ -1,5 +1,6 @@
 import type { Database } from '../../backend/src/database/connection';
 import type { Fleet } from './seedFleet';
+import { seedFuel } from './seedFuel';
 import { seedRoutes } from './seedRoutes';
 
 /** Fills the test company with work around the current time. */
@@ -7,5 +8,6 @@ export async function seedSampleData(
   database: Database,
   fleet: Fleet,
 ): Promise<void> {
+  await seedFuel(database, fleet);
   await seedRoutes(database, fleet);
 }

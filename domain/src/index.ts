@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './common';
 export * from './drivingLimits';
+export * from './fuel';
 export * from './numbers';
 export * from './files';
 export * from './proof';

@@ -8,6 +8,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { FuelRecordScreen } from '../features/fuel/screens/FuelRecordScreen';
+import { FuelScreen } from '../features/fuel/screens/FuelScreen';
+import { RefuelFormScreen } from '../features/fuel/screens/RefuelFormScreen';
+import { UpcomingDirectiveScreen } from '../features/fuel/screens/UpcomingDirectiveScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { SyncBadge } from '../features/outbox/components/SyncBadge';
 import { OutboxScreen } from '../features/outbox/screens/OutboxScreen';
@@ -46,6 +50,13 @@ export function AppNavigator(): ReactElement {
               <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
               <Stack.Screen name="ActiveRoute" component={ActiveRouteScreen} />
               <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+              <Stack.Screen name="Fuel" component={FuelScreen} />
+              <Stack.Screen name="FuelRecord" component={FuelRecordScreen} />
+              <Stack.Screen name="RefuelForm" component={RefuelFormScreen} />
+              <Stack.Screen
+                name="UpcomingDirective"
+                component={UpcomingDirectiveScreen}
+              />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>

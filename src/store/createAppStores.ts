@@ -6,6 +6,7 @@ import { SyncEngine } from '../sync/SyncEngine';
 import { createAnnouncer, type Announcer } from './announcer';
 import { createAuthStore, type AuthStore } from './authStore';
 import { createFilesStore, type FilesStore } from './files/filesStore';
+import { createFuelStore, type FuelStore } from './fuel/fuelStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -18,6 +19,7 @@ export interface AppStores {
   announcer: Announcer;
   auth: AuthStore;
   files: FilesStore;
+  fuel: FuelStore;
   position: PositionStore;
   routes: RoutesStore;
   settings: SettingsStore;
@@ -37,6 +39,7 @@ export function createAppStores(services: Services): AppStores {
     announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
     files,
+    fuel: createFuelStore(sync),
     position,
     routes,
     settings: createSettingsStore(sync),

@@ -9,6 +9,8 @@ const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 export interface PositionStore {
   /** Returns a fix of the last two minutes. It never waits for GPS. */
   getRecentPosition: () => Position | null;
+  /** Takes a fix now. It never prompts. */
+  refreshFix: () => Promise<void>;
   /** Shows the permission prompt if it is still possible, then takes a fix. It never rejects. */
   requestAccess: () => Promise<void>;
   /** Keeps a fix at hand while a driver has the app in front. */
@@ -29,6 +31,8 @@ export function createPositionStore({
   }
 
   return {
+    refreshFix,
+
     getRecentPosition() {
       if (!lastFix || Date.now() - lastFix.timestamp > MAX_FIX_AGE_MS) {
         return null;

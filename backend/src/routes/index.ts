@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/connection';
 import { requireSession } from '../http/authentication';
 import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
+import { registerFuelEndpoints } from './fuel';
 import { registerHealthEndpoint } from './health';
 import { registerProofEndpoints } from './proof';
 import { registerRouteEndpoints } from './routes';
@@ -17,6 +18,7 @@ export async function registerEndpoints(
   await app.register((driverScope, _options, done) => {
     requireSession(driverScope, database);
     registerAccountEndpoints(driverScope, database);
+    registerFuelEndpoints(driverScope, database);
     registerRouteEndpoints(driverScope, database);
     registerWorkingTimeEndpoints(driverScope, database);
     registerProofEndpoints(driverScope, database);

@@ -1,9 +1,12 @@
 import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { AppStores } from '../../store/createAppStores';
+import { startDirectiveAlerts } from './startDirectiveAlerts';
 import { startSignOutCleanup } from './startSignOutCleanup';
 
 /** Everything that is announced has its source here. A source watches stores and calls `stores.announcer`. */
-const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [];
+const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [
+  startDirectiveAlerts,
+];
 
 export function startAlerts(stores: AppStores): Unsubscribe {
   const subscriptions = [

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Tone } from '../theme';
 import type { IconName } from '../types/icons';
 import { Button } from './Button';
 import { RowGroup } from './Card';
@@ -13,6 +14,7 @@ export interface Choice<Value extends string> {
   title: string;
   detail?: string;
   icon?: IconName;
+  tone?: Tone;
 }
 
 interface ChoiceSheetProps<Value extends string> extends Omit<
@@ -45,12 +47,12 @@ export function ChoiceSheet<Value extends string>({
       }
     >
       <RowGroup>
-        {choices.map(({ value, title, detail, icon }) => (
+        {choices.map(({ value, title, detail, icon, tone }) => (
           <Row
             key={value}
             title={title}
             detail={detail}
-            leading={icon && <Disc icon={icon} />}
+            leading={icon && <Disc icon={icon} tone={tone} />}
             trailing={
               isRadioGroup ? (
                 <RadioMark isChecked={value === selectedValue} />

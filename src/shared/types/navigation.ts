@@ -10,6 +10,10 @@ export type ScreenParams = {
   RouteDetail: { routeId: string };
   ActiveRoute: { routeId: string };
   StopDetail: { stopId: string };
+  Fuel: { tab: 'directive' | 'log' } | undefined;
+  UpcomingDirective: undefined;
+  FuelRecord: { recordId: string };
+  RefuelForm: { recordId: string } | undefined;
   Outbox: undefined;
   Settings: undefined;
 };

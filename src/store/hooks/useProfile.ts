@@ -17,3 +17,8 @@ export function useActiveDriver(): Driver | undefined {
   );
   return useProfile()?.driver ?? sessionDriver;
 }
+
+/** Returns the zone that cuts days and months, or UTC before the profile is fetched. */
+export function useCompanyTimeZone(): string {
+  return useProfile()?.company.timeZone ?? 'UTC';
+}

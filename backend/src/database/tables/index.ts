@@ -1,9 +1,11 @@
 import type { AccountTables } from './accounts';
+import type { FuelTables } from './fuel';
 import type { ProofTables } from './proof';
 import type { RouteTables } from './routes';
 import type { WorkingTimeTables } from './workingTime';
 
 export type Tables = AccountTables &
+  FuelTables &
   ProofTables &
   RouteTables &
   WorkingTimeTables;

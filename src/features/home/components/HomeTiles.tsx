@@ -17,6 +17,11 @@ export function HomeTiles(): ReactElement {
       onPress: () => navigation.navigate('Routes'),
     },
     {
+      icon: 'gas-station',
+      label: t('fuel.title'),
+      onPress: () => navigation.navigate('Fuel'),
+    },
+    {
       icon: 'cog-outline',
       label: t('settings.title'),
       onPress: () => navigation.navigate('Settings'),

@@ -7,5 +7,8 @@ export const errors = {
   invalid_stop_transition: 'Someone else changed this stop in the meantime.',
   trip_sheet_accepted: 'Dispatch has already accepted this trip sheet.',
   payload_too_large: 'The file is larger than 20 MB.',
+  odometer_too_low: 'The odometer reading is lower than at the refuel before.',
+  odometer_too_high: 'The odometer reading is higher than at the refuel after.',
+  refuel_in_future: 'The date and time are in the future.',
   file_missing: 'The file is no longer on this device.',
 };

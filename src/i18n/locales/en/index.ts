@@ -5,6 +5,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { files } from './files';
 import { formats } from './formats';
+import { fuel } from './fuel';
 import { home } from './home';
 import { navigationApps } from './navigationApps';
 import { numberErrors } from './numberErrors';
@@ -21,6 +22,7 @@ export const en = {
   errors,
   files,
   formats,
+  fuel,
   home,
   navigationApps,
   numberErrors,
