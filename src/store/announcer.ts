@@ -1,15 +1,13 @@
 import type { i18n as I18n } from 'i18next';
 import { z } from 'zod';
 import type { LocalNotification } from '../shared/services/alerts';
-import type { ScreenParams } from '../shared/types/navigation';
+import type { ScreenTarget } from '../shared/types/navigation';
 import type { StoredValue } from '../sync/storage/StoredValue';
 import type { SyncEngine } from '../sync/SyncEngine';
-
-export type ScreenTarget = {
-  [Name in keyof ScreenParams]: undefined extends ScreenParams[Name]
-    ? { name: Name; params?: ScreenParams[Name] }
-    : { name: Name; params: ScreenParams[Name] };
-}[keyof ScreenParams];
+import {
+  createPressedNotificationStore,
+  type PressedNotificationStore,
+} from './pressedNotificationStore';
 
 export interface Announcement {
   /** The notification replaces an earlier one with the same id. */
@@ -20,11 +18,16 @@ export interface Announcement {
   speech?: string;
   /** The screen that a tap on the notification opens. */
   target: ScreenTarget;
+  /** Omits the notification, for news that the driver already sees. */
+  isSpeechOnly?: boolean;
 }
 
-/** The only caller of the speaker and of system notifications. No method throws: failures are logged. */
+/** Delivers every announcement. A failure of the speaker or of a notification is logged, never thrown. */
 export interface Announcer {
   isVoiceOn: StoredValue<boolean>;
+  /** Turning it on speaks a sample; turning it off ends the current phrase. Rejects when it cannot be stored. */
+  setVoiceOn: (isOn: boolean) => Promise<void>;
+  pressedNotification: PressedNotificationStore;
   /** Speaks, unless the voice is off, and shows a notification. Does nothing while signed out. */
   announce: (announcement: Announcement) => void;
   /**
@@ -34,6 +37,7 @@ export interface Announcer {
   scheduleNotification: (announcement: Announcement, at: string) => void;
   /** Leaves a notification that is already shown. */
   cancelScheduled: (id: string) => void;
+  dismissNotification: (id: string) => void;
 }
 
 export function createAnnouncer(sync: SyncEngine, i18n: I18n): Announcer {
@@ -68,7 +72,25 @@ export function createAnnouncer(sync: SyncEngine, i18n: I18n): Announcer {
 
   return {
     isVoiceOn,
+    pressedNotification: createPressedNotificationStore(sync.services),
     cancelScheduled,
+
+    dismissNotification: id =>
+      logFailure(
+        notifications.dismissNotification(id),
+        `Could not dismiss the notification "${id}"`,
+      ),
+
+    setVoiceOn(isOn) {
+      const sample = i18n.t('alerts.voice.confirmation');
+      logFailure(
+        isOn
+          ? speaker.speakPhrase(sample, i18n.language)
+          : speaker.stopSpeaking(),
+        `Could not apply isVoiceOn=${isOn} to the speaker`,
+      );
+      return isVoiceOn.setValue(isOn);
+    },
 
     announce(announcement) {
       if (!sync.sessions.getActiveDriverId()) {
@@ -81,15 +103,17 @@ export function createAnnouncer(sync: SyncEngine, i18n: I18n): Announcer {
           `Could not speak the announcement "${id}"`,
         );
       }
-      logFailure(
-        notifications.showNotification(buildNotification(announcement)),
-        `Could not show the notification "${id}"`,
-      );
+      if (!announcement.isSpeechOnly) {
+        logFailure(
+          notifications.showNotification(buildNotification(announcement)),
+          `Could not show the notification "${id}"`,
+        );
+      }
     },
 
     scheduleNotification(announcement, at) {
       const delayMs = Date.parse(at) - Date.parse(sync.clock.getNow());
-      if (delayMs <= 0) {
+      if (delayMs <= 0 || !sync.sessions.getActiveDriverId()) {
         cancelScheduled(announcement.id);
         return;
       }

@@ -39,3 +39,15 @@ export interface Notifications {
   /** Reports the payload of a tapped notification, also of one that launched the app. */
   onPress: Subscribe<string>;
 }
+
+/** Keeps the app running behind other apps on Android. On iOS it does nothing. */
+export interface ForegroundService {
+  /** Call it only in the foreground. A repeated call updates the ongoing notification. */
+  startService: (
+    texts: Pick<LocalNotification, 'title' | 'body' | 'channelName'>,
+  ) => Promise<void>;
+  stopService: () => Promise<void>;
+  /** Whether the system's battery optimisation applies to the app. */
+  isBatteryRestricted: () => Promise<boolean>;
+  openBatterySettings: () => Promise<void>;
+}
