@@ -11,7 +11,7 @@ const appProject = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   // These packages ship ES modules or Flow.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|uuid)/)',
+    'node_modules/(?!(@?react-native[^/]*|@notifee|@react-navigation|@shopify/flash-list|uuid)/)',
   ],
 };
 

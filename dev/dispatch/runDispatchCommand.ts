@@ -10,10 +10,12 @@ import {
 } from '../testLogins';
 import type { DispatchCommand, DispatchOutput } from './DispatchCommand';
 import { FUEL_COMMANDS } from './fuelCommands';
+import { MESSAGE_COMMANDS } from './messageCommands';
 import { ROUTE_COMMANDS } from './routeCommands';
 
 export const DISPATCH_COMMANDS: DispatchCommand[] = [
   ...ROUTE_COMMANDS,
+  ...MESSAGE_COMMANDS,
   ...FUEL_COMMANDS,
 ];
 

@@ -24,6 +24,7 @@ export const VEHICLE_ID = '00000000-0000-4000-8000-000000000004';
 export interface AccountTables {
   drivers: (Driver & { username: string })[];
   vehicle: Profile['vehicle'];
+  messageTemplates: string[];
   sessions: (LoginResponse & { autoLogin: boolean })[];
 }
 
@@ -39,6 +40,7 @@ export function createAccountTables(): AccountTables {
       currentDriverId: DRIVER_ID,
       coDriverId: CO_DRIVER_ID,
     },
+    messageTemplates: [],
     sessions: [],
   };
 }
@@ -131,6 +133,7 @@ export function createAccountEndpoints(tables: AccountTables): Endpoint[] {
           driver: { ...driver, autoLogin },
           company: { id: COMPANY_ID, ...TEST_COMPANY },
           vehicle,
+          messageTemplates: tables.messageTemplates,
           crew: tables.drivers.filter(
             ({ id }) =>
               id === vehicle?.currentDriverId || id === vehicle?.coDriverId,

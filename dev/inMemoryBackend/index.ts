@@ -16,6 +16,11 @@ import {
   createProofTables,
   type ProofTables,
 } from './proof';
+import {
+  createMessageEndpoints,
+  createMessageTables,
+  type MessageTables,
+} from './messages';
 import { routeRequest, type Endpoint } from './router';
 import {
   createRouteEndpoints,
@@ -26,6 +31,7 @@ import {
 type Tables = AccountTables &
   FileTables &
   FuelTables &
+  MessageTables &
   ProofTables &
   RouteTables;
 
@@ -40,6 +46,7 @@ export function createInMemoryBackend(): InMemoryBackend {
   const tables: Tables = {
     ...createAccountTables(),
     ...createFuelTables(),
+    ...createMessageTables(),
     ...createRouteTables(),
     ...createFileTables(),
     ...createProofTables(),
@@ -47,6 +54,7 @@ export function createInMemoryBackend(): InMemoryBackend {
   const endpoints = [
     ...createAccountEndpoints(tables),
     ...createFuelEndpoints(tables),
+    ...createMessageEndpoints(tables),
     ...createRouteEndpoints(tables),
     ...createFileEndpoints(tables),
     ...createProofEndpoints(tables),

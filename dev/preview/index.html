@@ -52,6 +52,18 @@
         ><input type="checkbox" data-switch="airplaneMode" /> Airplane
         mode</label
       >
+      <label
+        ><input type="checkbox" data-switch="inBackground" /> Another app in
+        front</label
+      >
+      <label
+        ><input type="checkbox" data-switch="noSpeechEngine" /> No speech
+        engine</label
+      >
+      <label
+        ><input type="checkbox" data-switch="notificationsBlocked" />
+        Notifications denied</label
+      >
       <label><input type="checkbox" id="landscape" /> Landscape</label>
       <h2>Dispatch</h2>
       <!-- dispatch buttons -->

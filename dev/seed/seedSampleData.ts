@@ -1,6 +1,7 @@
 import type { Database } from '../../backend/src/database/connection';
 import type { Fleet } from './seedFleet';
 import { seedFuel } from './seedFuel';
+import { seedMessages } from './seedMessages';
 import { seedRoutes } from './seedRoutes';
 
 /** Fills the test company with work around the current time. */
@@ -10,4 +11,5 @@ export async function seedSampleData(
 ): Promise<void> {
   await seedFuel(database, fleet);
   await seedRoutes(database, fleet);
+  await seedMessages(database, fleet);
 }

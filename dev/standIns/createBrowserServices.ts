@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/shared/services/Services';
 import { createSocketPushChannel } from '../../src/sync/live/socketPushChannel';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserForegroundService } from './browserForegroundService';
 import { BrowserNotifications } from './BrowserNotifications';
 import { browserFileCache } from './browserFileCache';
 import {
@@ -45,6 +46,7 @@ export function createBrowserServices(): Services {
     pushChannel: createSocketPushChannel(apiUrl),
     speaker: new BrowserSpeaker(),
     notifications: new BrowserNotifications(),
+    foregroundService: browserForegroundService,
     lifecycle: {
       isInForeground: () => !isSwitchOn('inBackground'),
       onChange: listener =>

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './common';
 export * from './drivingLimits';
 export * from './fuel';
+export * from './messages';
 export * from './numbers';
 export * from './files';
 export * from './proof';

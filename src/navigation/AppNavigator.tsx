@@ -13,6 +13,7 @@ import { FuelScreen } from '../features/fuel/screens/FuelScreen';
 import { RefuelFormScreen } from '../features/fuel/screens/RefuelFormScreen';
 import { UpcomingDirectiveScreen } from '../features/fuel/screens/UpcomingDirectiveScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { SyncBadge } from '../features/outbox/components/SyncBadge';
 import { OutboxScreen } from '../features/outbox/screens/OutboxScreen';
 import { ActiveRouteScreen } from '../features/routes/screens/ActiveRouteScreen';
@@ -25,6 +26,7 @@ import { useTheme, type Theme } from '../shared/theme';
 import type { ScreenParams } from '../shared/types/navigation';
 import { useStores } from '../store/hooks/useStores';
 import { BackButton } from './BackButton';
+import { useNotificationTarget } from './useNotificationTarget';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -39,13 +41,15 @@ export function AppNavigator(): ReactElement {
     useStores().sync.sessions.store,
     state => state.activeDriverId !== null,
   );
+  const containerProps = useNotificationTarget(isSignedIn);
   return (
     <HeaderControlsContext value={HEADER_CONTROLS}>
-      <NavigationContainer theme={toNavigationTheme(theme)}>
+      <NavigationContainer {...containerProps} theme={toNavigationTheme(theme)}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isSignedIn ? (
             <>
               <Stack.Screen name="Home" component={HomeScreen} />
+              <Stack.Screen name="Messages" component={MessagesScreen} />
               <Stack.Screen name="Routes" component={RoutesScreen} />
               <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
               <Stack.Screen name="ActiveRoute" component={ActiveRouteScreen} />

@@ -13,6 +13,7 @@ import { DateTimePicker } from './dateTimePicker';
 import { fileCache } from './fileCache';
 import { filePickers } from './filePickers';
 import { fileViewer } from './fileViewer';
+import { createForegroundService } from './foregroundService';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { createLocationProvider } from './location';
@@ -42,6 +43,7 @@ export function createNativeServices(
     pushChannel: createPushChannel(apiUrl),
     speaker,
     notifications: createNotifications(lifecycle, console),
+    foregroundService: createForegroundService(),
     lifecycle,
     locale: { getTimeZone },
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },

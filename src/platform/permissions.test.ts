@@ -1,4 +1,8 @@
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import {
+  checkMultiple,
+  requestMultiple,
+  requestNotifications,
+} from 'react-native-permissions';
 import { createPermissions } from './permissions';
 
 jest.mock('react-native-permissions', () =>
@@ -31,3 +35,9 @@ it.each([
     expect(await permissions.getStatus('camera')).toBe(expected);
   },
 );
+
+it('requests notifications through their own API', async () => {
+  requestNotifications.mockResolvedValue({ status: 'blocked' });
+
+  expect(await createPermissions().request('notifications')).toBe('blocked');
+});

@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 import {
   checkMultiple,
+  checkNotifications,
   openSettings,
   PERMISSIONS,
   requestMultiple,
+  requestNotifications,
   type Permission,
   type PermissionStatus as NativeStatus,
 } from 'react-native-permissions';
@@ -16,7 +18,9 @@ import type {
 const { ANDROID, IOS } = PERMISSIONS;
 
 /** Any one of a name's native permissions is sufficient. Android 12 requires asking for both locations at once. */
-function getNativePermissions(name: PermissionName): Permission[] {
+function getNativePermissions(
+  name: Exclude<PermissionName, 'notifications'>,
+): Permission[] {
   const isIos = Platform.OS === 'ios';
   switch (name) {
     case 'location':
@@ -47,7 +51,9 @@ export function createPermissions(): Permissions {
   return {
     async getStatus(name) {
       const status = combineStatuses(
-        await checkMultiple(getNativePermissions(name)),
+        name === 'notifications'
+          ? { [name]: (await checkNotifications()).status }
+          : await checkMultiple(getNativePermissions(name)),
       );
       return status === 'requestable' &&
         lastRequestStatuses.get(name) === 'blocked'
@@ -56,7 +62,9 @@ export function createPermissions(): Permissions {
     },
     async request(name) {
       const status = combineStatuses(
-        await requestMultiple(getNativePermissions(name)),
+        name === 'notifications'
+          ? { [name]: (await requestNotifications(['alert', 'sound'])).status }
+          : await requestMultiple(getNativePermissions(name)),
       );
       lastRequestStatuses.set(name, status);
       return status;

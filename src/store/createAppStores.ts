@@ -7,6 +7,10 @@ import { createAnnouncer, type Announcer } from './announcer';
 import { createAuthStore, type AuthStore } from './authStore';
 import { createFilesStore, type FilesStore } from './files/filesStore';
 import { createFuelStore, type FuelStore } from './fuel/fuelStore';
+import {
+  createMessagesStore,
+  type MessagesStore,
+} from './messages/messagesStore';
 import { createPositionStore, type PositionStore } from './positionStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -20,6 +24,7 @@ export interface AppStores {
   auth: AuthStore;
   files: FilesStore;
   fuel: FuelStore;
+  messages: MessagesStore;
   position: PositionStore;
   routes: RoutesStore;
   settings: SettingsStore;
@@ -40,6 +45,7 @@ export function createAppStores(services: Services): AppStores {
     auth: createAuthStore(sync),
     files,
     fuel: createFuelStore(sync),
+    messages: createMessagesStore(sync),
     position,
     routes,
     settings: createSettingsStore(sync),

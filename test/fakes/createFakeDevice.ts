@@ -5,6 +5,7 @@ import { createFakeCamera } from './createFakeCamera';
 import { createFakeView } from './createFakeView';
 import { FakeFileCache } from './FakeFileCache';
 import { FakeFilePickers, FakeFileViewer } from './fakeFiles';
+import { FakeForegroundService } from './FakeForegroundService';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
@@ -47,6 +48,7 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     pushChannel: createScriptedPushChannel(),
     speaker: new FakeSpeaker(),
     notifications: new FakeNotifications(),
+    foregroundService: new FakeForegroundService(),
     lifecycle: new FakeLifecycle(),
     locale: { getTimeZone: (): string => 'Europe/Prague' },
     keepAwake,

@@ -5,6 +5,7 @@ import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
 import { registerFuelEndpoints } from './fuel';
 import { registerHealthEndpoint } from './health';
 import { registerProofEndpoints } from './proof';
+import { registerMessageEndpoints } from './messages';
 import { registerRouteEndpoints } from './routes';
 import { registerWorkingTimeEndpoints } from './workingTime';
 
@@ -19,6 +20,7 @@ export async function registerEndpoints(
     requireSession(driverScope, database);
     registerAccountEndpoints(driverScope, database);
     registerFuelEndpoints(driverScope, database);
+    registerMessageEndpoints(driverScope, database);
     registerRouteEndpoints(driverScope, database);
     registerWorkingTimeEndpoints(driverScope, database);
     registerProofEndpoints(driverScope, database);

@@ -48,5 +48,7 @@ export const profileSchema = z.object({
   }),
   vehicle: vehicleSchema.nullable(),
   crew: z.array(driverSchema),
+  /** The company's quick replies. When empty, the app offers its own. */
+  messageTemplates: z.array(z.string()),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,5 +1,6 @@
 export * from './navigationApps';
 export * from './progress';
 export * from './reducers';
+export * from './routeChanges';
 export * from './schemas';
 export * from './timeWindow';

@@ -53,8 +53,10 @@ export function LoadPlaceholder({
 /** Says that the cached data on screen may be out of date. */
 export function StaleDataBanner({
   status,
+  offlineText,
 }: {
   status: LoadStatus;
+  offlineText?: string;
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!status.isConnected) {
@@ -62,7 +64,7 @@ export function StaleDataBanner({
       <Banner
         tone="warning"
         icon="cloud-off-outline"
-        text={t('common.load.offlineBanner')}
+        text={offlineText ?? t('common.load.offlineBanner')}
       />
     );
   }

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CameraViewProps } from './camera';
-import type { Notifications, Speaker } from './alerts';
+import type { ForegroundService, Notifications, Speaker } from './alerts';
 import type {
   Connectivity,
   KeepAwake,
@@ -31,6 +31,7 @@ export interface Services {
   pushChannel: PushChannel;
   speaker: Speaker;
   notifications: Notifications;
+  foregroundService: ForegroundService;
   lifecycle: Lifecycle;
   locale: Locale;
   keepAwake: KeepAwake;

@@ -39,7 +39,7 @@ export interface LocationProvider {
   getFix: (maximumAgeMs: number) => Promise<PositionFix | null>;
 }
 
-export type PermissionName = 'location' | 'camera';
+export type PermissionName = 'location' | 'camera' | 'notifications';
 
 /** `requestable` can show the system prompt; `blocked` changes only in the system settings. */
 export type PermissionStatus =

@@ -34,6 +34,7 @@ export const TYPOGRAPHY = {
   },
   heading: { fontFamily: 'Inter-SemiBold', fontSize: 17, lineHeight: 22 },
   button: { fontFamily: 'Inter-Bold', fontSize: 17, lineHeight: 22 },
+  bodyLarge: { fontFamily: 'Inter-Regular', fontSize: 19, lineHeight: 26 },
   body: { fontFamily: 'Inter-Regular', fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: 'Inter-Regular', fontSize: 14, lineHeight: 19 },
   captionStrong: { fontFamily: 'Inter-SemiBold', fontSize: 14, lineHeight: 19 },

@@ -6,6 +6,7 @@ import type {
 export type ScreenParams = {
   SignIn: undefined;
   Home: undefined;
+  Messages: undefined;
   Routes: undefined;
   RouteDetail: { routeId: string };
   ActiveRoute: { routeId: string };

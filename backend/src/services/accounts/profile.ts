@@ -5,6 +5,7 @@ import {
   jsonObjectFrom,
 } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
+import { selectMessageTemplates } from '../messages/selectMessageTemplates';
 import type { Caller } from './callers';
 
 export function getProfile(
@@ -47,6 +48,7 @@ export function getProfile(
           .orderBy('member.name')
           .orderBy('member.id'),
       ).as('crew'),
+      selectMessageTemplates(caller.companyId).as('messageTemplates'),
     ])
     .where('drivers.id', '=', caller.driverId)
     .executeTakeFirstOrThrow();

@@ -3,13 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TileGrid, type Tile } from '../../../shared/components/TileGrid';
 import type { AppNavigation } from '../../../shared/types/navigation';
+import { useUnreadMessageCount } from '../../messages/hooks/useUnreadMessageCount';
 import { useNewRouteIds } from '../../routes/hooks/useNewRouteIds';
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const newRouteCount = useNewRouteIds().length;
+  const unreadMessageCount = useUnreadMessageCount();
   const tiles: Tile[] = [
+    {
+      icon: 'message-text-outline',
+      label: t('messages.title'),
+      count: unreadMessageCount,
+      onPress: () => navigation.navigate('Messages'),
+    },
     {
       icon: 'map-marker-path',
       label: t('routes.title'),

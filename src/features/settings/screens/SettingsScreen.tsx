@@ -7,6 +7,8 @@ import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
+import { AlertProblemsSection } from '../../alerts/components/AlertProblemsSection';
+import { VoiceAlertsRow } from '../../alerts/components/VoiceAlertsRow';
 import { SignOutButton } from '../../auth/components/SignOutButton';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { LocationRow } from '../components/LocationRow';
@@ -26,9 +28,11 @@ export function SettingsScreen(): ReactElement {
           detail={joinParts([profile?.company.name, profile?.vehicle?.plate])}
         />
       </RowGroup>
+      <AlertProblemsSection />
       <SectionLabel text={t('settings.device')} />
       <RowGroup>
         <NavigationAppRow />
+        <VoiceAlertsRow />
         <LocationRow />
         <AppearanceRow />
       </RowGroup>

@@ -7,6 +7,7 @@ import { files } from './files';
 import { formats } from './formats';
 import { fuel } from './fuel';
 import { home } from './home';
+import { messages } from './messages';
 import { navigationApps } from './navigationApps';
 import { numberErrors } from './numberErrors';
 import { outbox } from './outbox';
@@ -24,6 +25,7 @@ export const en = {
   formats,
   fuel,
   home,
+  messages,
   navigationApps,
   numberErrors,
   outbox,
