@@ -1,4 +1,5 @@
 export * from './reducers';
+export * from './scanValues';
 export * from './schemas';
 export * from './signaturePath';
 export * from './signatureStrokes';

@@ -13,6 +13,28 @@ import {
 
 export type ProofKind = Exclude<StopTask['kind'], 'check'>;
 
+/** Everything that proof needs to name its stop, so that collecting it survives the stop's removal. */
+export interface StopTarget {
+  stopId: string;
+  routeId: string;
+  stopName: string;
+  taskId?: string;
+}
+
+/** Fixes the task beforehand, so that a run of scans or pages ticks only one. */
+export function buildStopTarget(
+  stop: Stop,
+  kind: ProofKind,
+  taskId = findProofTask(stop.tasks, kind)?.id,
+): StopTarget {
+  return {
+    stopId: stop.id,
+    routeId: stop.routeId,
+    stopName: stop.name,
+    taskId,
+  };
+}
+
 export function getStopProof(stop: Stop, kind: ProofKind): { id: string }[] {
   return stop[`${kind}s`];
 }

@@ -111,13 +111,15 @@ export const newScanSchema = proofTargetSchema.extend({
 });
 export type NewScan = z.infer<typeof newScanSchema>;
 
+/** Blank remarks become null. */
+export const remarksSchema = z
+  .string()
+  .transform(text => text.trim() || null)
+  .pipe(createTextSchema(MAX_REMARKS_LENGTH).nullable());
+
 export const signatureFieldsSchema = z.object({
   signerName: createTextSchema(MAX_SIGNER_NAME_LENGTH),
-  remarks: z
-    .string()
-    .nullish()
-    .transform(text => text?.trim() || null)
-    .pipe(createTextSchema(MAX_REMARKS_LENGTH).nullable()),
+  remarks: remarksSchema.nullable().default(null),
   svgPath: z
     .string()
     .max(MAX_SVG_PATH_LENGTH, { abort: true })

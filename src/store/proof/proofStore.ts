@@ -1,0 +1,125 @@
+import {
+  addDocument,
+  addScan,
+  applyStopDocument,
+  applyStopScan,
+  applyStopSignature,
+  buildSignatureSvg,
+  documentSchema,
+  scanSchema,
+  type Document,
+  type ProofTarget,
+  type Route,
+  type Scan,
+  type SignatureFields,
+  type StopTarget,
+} from '@kilopost/domain';
+import { z } from 'zod';
+import type { Barcode } from '../../shared/services/camera';
+import type { TemporaryFile } from '../../shared/services/files';
+import type { Collection } from '../../sync/collections/Collection';
+import type { OutboxItem } from '../../sync/outbox/outboxItem';
+import type { SyncEngine } from '../../sync/SyncEngine';
+import type { FilesStore } from '../files/filesStore';
+import {
+  documentWrite,
+  scanWrite,
+  signatureWrite,
+  toDocument,
+  toScan,
+  type DocumentPayload,
+} from './proofWrites';
+
+type PageFields = Omit<DocumentPayload, keyof TemporaryFile> & {
+  /** The same for every page of a document. */
+  createdAt: string;
+};
+
+/** Each write resolves to the id of its record, once that is stored on the device. */
+export interface ProofStore {
+  documents: Collection<Document[]>;
+  scans: Collection<Scan[]>;
+  saveDocumentPage: (
+    file: TemporaryFile,
+    fields: PageFields,
+  ) => Promise<string>;
+  saveScan: (barcode: Barcode, target?: ProofTarget) => Promise<string>;
+  saveSignature: (
+    fields: SignatureFields,
+    target: StopTarget,
+  ) => Promise<string>;
+  /** Returns the documents among `items`. A collection leaves out the rejected ones. */
+  parseDocuments: (items: OutboxItem[]) => Document[];
+}
+
+export function createProofStore(
+  sync: SyncEngine,
+  routes: Collection<Route[]>,
+  files: FilesStore,
+): ProofStore {
+  const documentKind = sync.addWriteKind(documentWrite);
+  const scanKind = sync.addWriteKind(scanWrite);
+  const signatureKind = sync.addWriteKind(signatureWrite);
+
+  const documents = sync.addCollection({
+    name: 'documents',
+    owner: 'driver',
+    getPath: () => '/documents',
+    schema: z.array(documentSchema),
+    emptyData: [],
+  });
+  documents.addReducer(documentKind, (data, write) =>
+    addDocument(data, toDocument(write)),
+  );
+
+  const scans = sync.addCollection({
+    name: 'scans',
+    owner: 'driver',
+    getPath: () => '/scans',
+    schema: z.array(scanSchema),
+    emptyData: [],
+  });
+  scans.addReducer(scanKind, (data, write) => addScan(data, toScan(write)));
+
+  routes.addReducer(documentKind, (data, write) =>
+    applyStopDocument(data, write.payload, toDocument(write)),
+  );
+  routes.addReducer(scanKind, (data, write) =>
+    applyStopScan(data, write.payload, toScan(write)),
+  );
+  routes.addReducer(signatureKind, (data, { id, createdAt, payload }) =>
+    applyStopSignature(data, payload, { ...payload, id, signedAt: createdAt }),
+  );
+
+  return {
+    documents,
+    scans,
+
+    saveDocumentPage(source, { createdAt, ...fields }) {
+      const { fileName, mime, sizeBytes } = source;
+      return files.enqueueWithFile(source, file =>
+        documentKind.enqueueWrite(
+          { ...fields, fileName, mime, sizeBytes },
+          { file, createdAt },
+        ),
+      );
+    },
+
+    saveScan: (barcode, target) =>
+      scanKind.enqueueWrite({ ...target, ...barcode }),
+
+    saveSignature(fields, target) {
+      const source = {
+        text: buildSignatureSvg(fields.svgPath),
+        fileName: 'signature.svg',
+        mime: 'image/svg+xml',
+      };
+      return files.enqueueWithFile(source, file =>
+        signatureKind.enqueueWrite({ ...target, ...fields }, { file }),
+      );
+    },
+
+    parseDocuments: items =>
+      items.flatMap(item => documentKind.parseItem(item) ?? []).map(toDocument),
+  };
+}
