@@ -41,9 +41,12 @@ export function RouteCard({
   const chipText = isAssigned
     ? isNew && t('routes.new')
     : t(`routes.statuses.${route.status}`);
-  const summary = isAssigned
-    ? t('routes.stopCount', { count: route.stops.length })
-    : describeProgress(route, t);
+  const summary = joinParts([
+    isAssigned
+      ? t('routes.stopCount', { count: route.stops.length })
+      : describeProgress(route, t),
+    route.files.length > 0 && t('files.count', { count: route.files.length }),
+  ]);
   return (
     <TouchableCard
       label={joinParts([route.name, chipText, timeText, summary], ', ')}

@@ -1,4 +1,4 @@
-import type { StopTask } from '@kilopost/domain';
+import { getStopProof, type Stop, type StopTask } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
@@ -9,17 +9,20 @@ import { Row } from '../../../shared/components/Row';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useSave } from '../../../shared/hooks/useSave';
+import { joinParts } from '../../../shared/utils/joinParts';
 import { useNow } from '../../../store/hooks/useNow';
 import { useStores } from '../../../store/hooks/useStores';
+import { useProofNavigation } from '../hooks/useProofNavigation';
 
 export function StopTaskList({
-  tasks,
+  stop,
   isEditable,
 }: {
-  tasks: StopTask[];
+  stop: Stop;
   isEditable: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { tasks } = stop;
   const doneCount = tasks.filter(task => task.doneAt).length;
   const hasTasks = tasks.length > 0;
   return (
@@ -35,7 +38,12 @@ export function StopTaskList({
       {hasTasks ? (
         <RowGroup>
           {tasks.map(task => (
-            <StopTaskRow key={task.id} task={task} isEditable={isEditable} />
+            <StopTaskRow
+              key={task.id}
+              stop={stop}
+              task={task}
+              isEditable={isEditable}
+            />
           ))}
         </RowGroup>
       ) : (
@@ -47,10 +55,13 @@ export function StopTaskList({
   );
 }
 
+/** A check is ticked by a tap. Any other task opens the screen for its proof, which ticks it. */
 function StopTaskRow({
+  stop,
   task,
   isEditable,
 }: {
+  stop: Stop;
   task: StopTask;
   isEditable: boolean;
 }): ReactElement {
@@ -59,28 +70,41 @@ function StopTaskRow({
   const { runSave } = useSave();
   const formatter = useFormatter();
   const now = useNow();
+  const collectProof = useProofNavigation(stop);
+  const { kind, doneAt } = task;
+  const doneText =
+    doneAt &&
+    t('stops.tasks.doneAt', { time: formatter.formatShortTime(doneAt, now) });
+  const mark = doneAt ? (
+    <Disc size="small" icon="check" tone="success" />
+  ) : (
+    <Icon name="circle-outline" color="textSecondary" size={32} />
+  );
+
+  if (kind === 'check') {
+    return (
+      <Row
+        leading={mark}
+        title={task.text}
+        detail={doneText ?? undefined}
+        trailing={null}
+        selection={{ role: 'checkbox', isChecked: doneAt !== null }}
+        onPress={
+          isEditable ? () => runSave(() => routes.toggleTask(task)) : undefined
+        }
+      />
+    );
+  }
+  const count = doneAt ? getStopProof(stop, kind).length : 0;
   return (
     <Row
-      leading={
-        task.doneAt ? (
-          <Disc size="small" icon="check" tone="success" />
-        ) : (
-          <Icon name="circle-outline" color="textSecondary" size={32} />
-        )
-      }
+      leading={mark}
       title={task.text}
-      detail={
-        task.doneAt
-          ? t('stops.tasks.doneAt', {
-              time: formatter.formatShortTime(task.doneAt, now),
-            })
-          : undefined
-      }
-      trailing={null}
-      selection={{ role: 'checkbox', isChecked: task.doneAt !== null }}
-      onPress={
-        isEditable ? () => runSave(() => routes.toggleTask(task)) : undefined
-      }
+      detail={joinParts([
+        doneText,
+        count > 0 && t(`proof.counts.${kind}`, { count }),
+      ])}
+      onPress={isEditable ? () => collectProof(kind, task.id) : undefined}
     />
   );
 }

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
+import { RouteFileList } from '../../files/components/RouteFileList';
 import { RecordUnavailable } from '../components/RecordUnavailable';
 import { RouteStartFooter } from '../components/RouteStartFooter';
 import { StopList } from '../components/StopList';
@@ -62,6 +63,7 @@ export function RouteDetailScreen({
         text={t('routes.stopCount', { count: route.stops.length })}
       />
       <StopList route={route} stops={route.stops} />
+      <RouteFileList files={route.files} />
     </Screen>
   );
 }

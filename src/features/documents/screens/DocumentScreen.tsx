@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { translateErrorCode } from '../../../i18n/translateErrorCode';
+import { Banner } from '../../../shared/components/Banner';
+import { RowGroup } from '../../../shared/components/Card';
+import { Row } from '../../../shared/components/Row';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { joinParts } from '../../../shared/utils/joinParts';
+import { useNow } from '../../../store/hooks/useNow';
+import { useStores } from '../../../store/hooks/useStores';
+import { SystemViewerButton } from '../../files/components/SystemViewerButton';
+import { useFileSizeFormatter } from '../../files/hooks/useFileSizeFormatter';
+import { useFileUri } from '../../files/hooks/useFileUri';
+import { PictureScreen } from '../../proof/components/PictureScreen';
+import { UploadStateChip } from '../../proof/components/UploadStateChip';
+import { useOutboxItem } from '../../proof/hooks/useUploadState';
+import { DocumentPicture } from '../components/DocumentPicture';
+import { useDocumentSource } from '../hooks/useDocumentSource';
+
+export function DocumentScreen({
+  route: { params },
+}: ScreenProps<'Document'>): ReactElement {
+  const { t } = useTranslation();
+  const { proof, sync } = useStores();
+  const formatter = useFormatter();
+  const formatFileSize = useFileSizeFormatter();
+  const now = useNow();
+  // The collection's copy gains its storage key when the upload ends.
+  const document =
+    useStore(proof.documents.store, () =>
+      proof.documents
+        .getView(params.document.driverId)
+        .data.find(({ id }) => id === params.document.id),
+    ) ?? params.document;
+  const item = useOutboxItem(document.id);
+  const location = useFileUri(useDocumentSource(document));
+  const { fileName, mime, pageNumber, pageCount } = document;
+  return (
+    <PictureScreen
+      title={t(`documents.types.${document.type}`)}
+      subtitle={
+        pageCount > 1 ? t('files.page', { pageNumber, pageCount }) : undefined
+      }
+      picture={<DocumentPicture document={document} location={location} />}
+      footer={
+        <SystemViewerButton
+          uri={location.uri}
+          fileName={fileName}
+          mime={mime}
+        />
+      }
+    >
+      {item?.status === 'failed' && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={t('outbox.failed')}
+          action={{
+            label: t('outbox.tryAgain'),
+            onPress: () => void sync.sender.retryItem(item.id),
+          }}
+        />
+      )}
+      {item?.status === 'rejected' && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={translateErrorCode(t, item.errorCode)}
+        />
+      )}
+      <RowGroup>
+        <Row
+          title={formatter.formatDayAndTime(document.createdAt, now)}
+          detail={joinParts([formatFileSize(document.sizeBytes), fileName])}
+          trailing={<UploadStateChip recordId={document.id} />}
+          maxLineCount={1}
+        />
+      </RowGroup>
+    </PictureScreen>
+  );
+}

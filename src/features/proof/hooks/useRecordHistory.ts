@@ -1,0 +1,61 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../shared/components/ToastHost';
+import { useCollectionView } from '../../../store/hooks/useCollection';
+import { useStores } from '../../../store/hooks/useStores';
+import type { Collection } from '../../../sync/collections/Collection';
+
+export interface RecordHistory<Item> {
+  /** The recent records, then the older ones that were loaded. */
+  records: Item[];
+  isComplete: boolean;
+  isLoading: boolean;
+  loadOlderRecords: () => void;
+}
+
+/** Extends a cached collection with older pages on demand. Those are not cached. */
+export function useRecordHistory<Item extends { id: string }>(
+  collection: Collection<Item[]>,
+  getTime: (record: Item) => string,
+): RecordHistory<Item> {
+  const { t } = useTranslation();
+  const { api, clock, services } = useStores().sync;
+  const recentRecords = useCollectionView(collection).data;
+  const [loadedRecords, setLoadedRecords] = useState<Item[]>([]);
+  const [status, setStatus] = useState<'idle' | 'loading' | 'complete'>('idle');
+
+  const records = useMemo(() => {
+    const recentIds = new Set(recentRecords.map(record => record.id));
+    return [
+      ...recentRecords,
+      ...loadedRecords.filter(record => !recentIds.has(record.id)),
+    ];
+  }, [loadedRecords, recentRecords]);
+
+  async function fetchOlderPage(): Promise<void> {
+    const { getPath, name, schema } = collection.definition;
+    const now = clock.getNow();
+    const before = records.map(getTime).sort()[0] ?? now;
+    setStatus('loading');
+    try {
+      const page = await api.fetchJson(
+        `${getPath(now)}?before=${before}`,
+        schema,
+      );
+      // The recent records are kept too, because new ones can push them out of the cache.
+      setLoadedRecords([...records, ...page]);
+      setStatus(page.length === 0 ? 'complete' : 'idle');
+    } catch (error) {
+      services.logger.warn(`Could not fetch older ${name}`, error);
+      showToast('warning', t('common.load.errorText'));
+      setStatus('idle');
+    }
+  }
+
+  return {
+    records,
+    isComplete: status === 'complete',
+    isLoading: status === 'loading',
+    loadOlderRecords: () => void fetchOlderPage(),
+  };
+}

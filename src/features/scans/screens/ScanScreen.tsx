@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../../shared/components/DiscardGuard';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import type { ScreenProps } from '../../../shared/types/navigation';
+import { useCollectionView } from '../../../store/hooks/useCollection';
+import { useStores } from '../../../store/hooks/useStores';
+import { CameraViewport } from '../../camera/components/CameraViewport';
+import { useCamera } from '../../camera/hooks/useCamera';
+import { PictureScreen } from '../../proof/components/PictureScreen';
+import { useStop } from '../../proof/hooks/useStop';
+import { PendingCodeCard } from '../components/PendingCodeCard';
+import { RecentScans } from '../components/RecentScans';
+import { ScanFooter } from '../components/ScanFooter';
+import { ScanList } from '../components/ScanList';
+import { TypeCodeSheet } from '../components/TypeCodeSheet';
+import { useScanSession } from '../hooks/useScanSession';
+
+export function ScanScreen({
+  route: { params: target },
+}: ScreenProps<'Scan'>): ReactElement {
+  const { t } = useTranslation();
+  const camera = useCamera();
+  const stop = useStop(target?.stopId);
+  const session = useScanSession(target, stop?.scans ?? []);
+  const [isTyping, setIsTyping] = useState(false);
+  const { pendingCode, isRepeat } = session;
+  const recentScans = useCollectionView(useStores().proof.scans).data;
+  // An empty list leaves its space to the explanation of a camera problem.
+  const hasPanel =
+    !camera.problem ||
+    pendingCode !== null ||
+    (stop?.scans ?? recentScans).length > 0;
+
+  function renderPanel(): ReactElement {
+    if (pendingCode) {
+      return <PendingCodeCard barcode={pendingCode} isRepeat={isRepeat} />;
+    }
+    if (!stop) {
+      return <RecentScans />;
+    }
+    return (
+      <>
+        <SectionLabel
+          text={t('scans.atStop')}
+          detail={t('proof.counts.scan', { count: stop.scans.length })}
+        />
+        <ScanList
+          scans={[...stop.scans].reverse()}
+          emptyText={t('scans.noStopScans')}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <PictureScreen
+        title={t('scans.title')}
+        subtitle={target?.stopName}
+        hasList={hasPanel}
+        picture={
+          <CameraViewport
+            camera={camera}
+            hasResult={pendingCode !== null}
+            onBarcodes={barcodes => session.readFrame(isTyping ? [] : barcodes)}
+          />
+        }
+        footer={
+          <ScanFooter
+            camera={camera}
+            session={session}
+            onTypeCode={() => setIsTyping(true)}
+          />
+        }
+      >
+        {hasPanel && renderPanel()}
+      </PictureScreen>
+      <TypeCodeSheet
+        isOpen={isTyping}
+        onSubmit={session.enterCode}
+        onClose={() => setIsTyping(false)}
+      />
+      <DiscardGuard hasChanges={pendingCode !== null && !isRepeat} />
+    </>
+  );
+}

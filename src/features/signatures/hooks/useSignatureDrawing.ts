@@ -1,0 +1,48 @@
+import { fitStrokes, type Polyline } from '@kilopost/domain';
+import { useMemo, useState } from 'react';
+
+interface PadSize {
+  width: number;
+  height: number;
+}
+
+/** Strokes with the size of the pad that they were drawn on. */
+type Sketch = PadSize & { strokes: Polyline[] };
+
+export interface SignatureDrawing {
+  /** In the coordinates of the pad at its current size. */
+  strokes: Polyline[];
+  setPadSize: (size: PadSize) => void;
+  addStroke: (stroke: Polyline) => void;
+  clearStrokes: () => void;
+}
+
+const EMPTY_SKETCH: Sketch = { width: 0, height: 0, strokes: [] };
+
+/** Holds the strokes outside the pad, and fits them into it after a rotation. */
+export function useSignatureDrawing(): SignatureDrawing {
+  const [padSize, setPadSize] = useState<PadSize>(EMPTY_SKETCH);
+  // A resize leaves the sketch alone, so strokes that shrank for the keyboard grow back.
+  const [sketch, setSketch] = useState(EMPTY_SKETCH);
+  return {
+    strokes: useMemo(() => fitSketch(sketch, padSize), [padSize, sketch]),
+    setPadSize,
+    addStroke: stroke =>
+      setSketch(previous => ({
+        ...padSize,
+        strokes: [...fitSketch(previous, padSize), stroke],
+      })),
+    clearStrokes: () => setSketch(EMPTY_SKETCH),
+  };
+}
+
+function fitSketch(
+  { width, height, strokes }: Sketch,
+  padSize: PadSize,
+): Polyline[] {
+  const isResized = width !== padSize.width || height !== padSize.height;
+  const isInsidePad = strokes.flat().every(({ y }) => y <= padSize.height);
+  // When only the keyboard changes the height, the ink stays where the signer put it.
+  const keepsPosition = !isResized || (width === padSize.width && isInsidePad);
+  return keepsPosition ? strokes : fitStrokes(strokes, padSize, 1);
+}

@@ -1,0 +1,25 @@
+export const documents = {
+  title: 'Documents',
+  capture: 'Capture document',
+  file: 'File',
+  review: 'Check document',
+  reviewPages_one: 'Check 1 page',
+  reviewPages_other: 'Check {{count}} pages',
+  pageNumber: 'Page {{pageNumber}}',
+  addPage: 'Add page',
+  removePage: 'Remove this page',
+  retake: 'Retake',
+  send: 'Send',
+  saved: 'Document saved',
+  type: 'Type of document',
+  types: {
+    delivery_note: 'Delivery note',
+    invoice: 'Invoice',
+    order: 'Order',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No recent documents',
+    text: 'Photograph a delivery note or an invoice, and it goes straight to dispatch.',
+  },
+};

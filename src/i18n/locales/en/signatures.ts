@@ -1,0 +1,16 @@
+export const signatures = {
+  title: 'Signature',
+  reference: 'Reference {{reference}}',
+  signerName: 'Signer’s name',
+  remarks: 'Remarks (optional)',
+  remarksPlaceholder: 'Damage or missing goods',
+  pad: 'Signature pad',
+  hint: 'Sign above the line',
+  missing: 'Sign here before saving.',
+  tooComplex: 'That is too much ink. Clear the pad and sign again.',
+  clear: 'Clear',
+  save: 'Save',
+  saved: 'Signature saved',
+  signedAt: 'Signed {{time}}',
+  drawing: 'Signature of {{name}}',
+};
