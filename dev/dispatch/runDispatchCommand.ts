@@ -11,10 +11,12 @@ import {
 import type { DispatchCommand, DispatchOutput } from './DispatchCommand';
 import { FUEL_COMMANDS } from './fuelCommands';
 import { MESSAGE_COMMANDS } from './messageCommands';
+import { PROOF_COMMANDS } from './proofCommands';
 import { ROUTE_COMMANDS } from './routeCommands';
 
 export const DISPATCH_COMMANDS: DispatchCommand[] = [
   ...ROUTE_COMMANDS,
+  ...PROOF_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...FUEL_COMMANDS,
 ];

@@ -3,8 +3,10 @@ import { runWithDatabase } from '../../backend/src/commandLine';
 import type { Database } from '../../backend/src/database/connection';
 import { migrateDatabase } from '../../backend/src/database/migrator';
 import { createDatabaseIfMissing, dropDatabase } from '../database';
+import { getDevFileStorageDirectory } from '../fileStorageDirectory';
 import { TEST_COMPANY } from '../testLogins';
 import { seedFleet } from './seedFleet';
+import { seedProof } from './seedProof';
 import { seedSampleData } from './seedSampleData';
 
 /** Creates, migrates and seeds the database. Existing test data is kept unless `shouldReset` is set. */
@@ -22,10 +24,9 @@ export async function prepareDevDatabase(
     await migrateDatabase(database);
     if ((await listCompanyCodes(database)).length === 0) {
       await database.transaction().execute(async transaction => {
-        await seedSampleData(
-          transaction,
-          await seedFleet(transaction, TEST_COMPANY.code),
-        );
+        const fleet = await seedFleet(transaction, TEST_COMPANY.code);
+        await seedSampleData(transaction, fleet);
+        await seedProof(transaction, fleet, getDevFileStorageDirectory());
       });
     }
   });

@@ -8,6 +8,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { CaptureDocumentScreen } from '../features/documents/screens/CaptureDocumentScreen';
+import { DocumentScreen } from '../features/documents/screens/DocumentScreen';
+import { DocumentsScreen } from '../features/documents/screens/DocumentsScreen';
+import { PdfScreen } from '../features/files/screens/PdfScreen';
 import { FuelRecordScreen } from '../features/fuel/screens/FuelRecordScreen';
 import { FuelScreen } from '../features/fuel/screens/FuelScreen';
 import { RefuelFormScreen } from '../features/fuel/screens/RefuelFormScreen';
@@ -20,7 +24,9 @@ import { ActiveRouteScreen } from '../features/routes/screens/ActiveRouteScreen'
 import { RouteDetailScreen } from '../features/routes/screens/RouteDetailScreen';
 import { RoutesScreen } from '../features/routes/screens/RoutesScreen';
 import { StopDetailScreen } from '../features/routes/screens/StopDetailScreen';
+import { ScanScreen } from '../features/scans/screens/ScanScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { SignatureScreen } from '../features/signatures/screens/SignatureScreen';
 import { HeaderControlsContext } from '../shared/components/ScreenHeader';
 import { useTheme, type Theme } from '../shared/theme';
 import type { ScreenParams } from '../shared/types/navigation';
@@ -54,6 +60,20 @@ export function AppNavigator(): ReactElement {
               <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
               <Stack.Screen name="ActiveRoute" component={ActiveRouteScreen} />
               <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+              <Stack.Screen name="Pdf" component={PdfScreen} />
+              <Stack.Screen name="Documents" component={DocumentsScreen} />
+              <Stack.Screen name="Document" component={DocumentScreen} />
+              <Stack.Screen
+                name="CaptureDocument"
+                component={CaptureDocumentScreen}
+              />
+              <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen
+                name="Signature"
+                component={SignatureScreen}
+                // A stroke to the right must not swipe back.
+                options={{ gestureEnabled: false }}
+              />
               <Stack.Screen name="Fuel" component={FuelScreen} />
               <Stack.Screen name="FuelRecord" component={FuelRecordScreen} />
               <Stack.Screen name="RefuelForm" component={RefuelFormScreen} />

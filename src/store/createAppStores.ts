@@ -12,6 +12,7 @@ import {
   type MessagesStore,
 } from './messages/messagesStore';
 import { createPositionStore, type PositionStore } from './positionStore';
+import { createProofStore, type ProofStore } from './proof/proofStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
@@ -26,6 +27,7 @@ export interface AppStores {
   fuel: FuelStore;
   messages: MessagesStore;
   position: PositionStore;
+  proof: ProofStore;
   routes: RoutesStore;
   settings: SettingsStore;
 }
@@ -47,6 +49,7 @@ export function createAppStores(services: Services): AppStores {
     fuel: createFuelStore(sync),
     messages: createMessagesStore(sync),
     position,
+    proof: createProofStore(sync, routes.collection, files),
     routes,
     settings: createSettingsStore(sync),
   };

@@ -1,3 +1,4 @@
+import type { StopDocument, StopTarget } from '@kilopost/domain';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -11,6 +12,12 @@ export type ScreenParams = {
   RouteDetail: { routeId: string };
   ActiveRoute: { routeId: string };
   StopDetail: { stopId: string };
+  Pdf: { uri: string; fileName: string };
+  Documents: undefined;
+  Document: { document: StopDocument };
+  CaptureDocument: StopTarget | undefined;
+  Scan: StopTarget | undefined;
+  Signature: StopTarget;
   Fuel: { tab: 'directive' | 'log' } | undefined;
   UpcomingDirective: undefined;
   FuelRecord: { recordId: string };

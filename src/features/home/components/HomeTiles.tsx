@@ -30,6 +30,16 @@ export function HomeTiles(): ReactElement {
       onPress: () => navigation.navigate('Fuel'),
     },
     {
+      icon: 'file-document-outline',
+      label: t('documents.title'),
+      onPress: () => navigation.navigate('Documents'),
+    },
+    {
+      icon: 'barcode-scan',
+      label: t('scans.shortTitle'),
+      onPress: () => navigation.navigate('Scan'),
+    },
+    {
       icon: 'cog-outline',
       label: t('settings.title'),
       onPress: () => navigation.navigate('Settings'),

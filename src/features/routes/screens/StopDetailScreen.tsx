@@ -14,12 +14,15 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
+import { RouteFileList } from '../../files/components/RouteFileList';
 import { ArrivedButton } from '../components/ArrivedButton';
 import { DoneButton } from '../components/DoneButton';
 import { RecordUnavailable } from '../components/RecordUnavailable';
 import { SkipButton } from '../components/SkipButton';
 import { StopFacts } from '../components/StopFacts';
+import { StopProofList } from '../components/StopProofList';
 import { StopTaskList } from '../components/StopTaskList';
+import { StopTiles } from '../components/StopTiles';
 import { useStopTexts } from '../hooks/useStopTexts';
 
 export function StopDetailScreen({
@@ -110,11 +113,11 @@ function StopDetail({ route, stop, onClosed }: StopDetailProps): ReactElement {
           text={stop.instructions}
         />
       ) : null}
-      <StopTaskList
-        tasks={stop.tasks}
-        isEditable={route.status !== 'assigned'}
-      />
+      <StopTaskList stop={stop} isEditable={route.status !== 'assigned'} />
+      {route.status !== 'assigned' && <StopTiles stop={stop} />}
+      <StopProofList stop={stop} />
       <StopFacts stop={stop} />
+      <RouteFileList files={route.files} />
     </Screen>
   );
 }

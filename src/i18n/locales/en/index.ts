@@ -2,6 +2,7 @@ import { alerts } from './alerts';
 import { auth } from './auth';
 import { camera } from './camera';
 import { common } from './common';
+import { documents } from './documents';
 import { errors } from './errors';
 import { files } from './files';
 import { formats } from './formats';
@@ -11,8 +12,11 @@ import { messages } from './messages';
 import { navigationApps } from './navigationApps';
 import { numberErrors } from './numberErrors';
 import { outbox } from './outbox';
+import { proof } from './proof';
 import { routes } from './routes';
+import { scans } from './scans';
 import { settings } from './settings';
+import { signatures } from './signatures';
 import { stops } from './stops';
 
 export const en = {
@@ -20,6 +24,7 @@ export const en = {
   auth,
   camera,
   common,
+  documents,
   errors,
   files,
   formats,
@@ -29,7 +34,10 @@ export const en = {
   navigationApps,
   numberErrors,
   outbox,
+  proof,
   routes,
+  scans,
   settings,
+  signatures,
   stops,
 };
