@@ -1,8 +1,10 @@
 import {
+  createEmptyTripSheet,
   MINUTE_MS,
   toIsoString,
   type StateEntry,
   type TachoActivity,
+  type TripSheet,
   type WorkingState,
 } from '@kilopost/domain';
 
@@ -67,4 +69,8 @@ export function buildTachoActivities(
 function buildActivitiesUntil(now: string, steps: Step[]) {
   const totalMin = steps.reduce((sum, [, durationMin]) => sum + durationMin, 0);
   return buildActivities(addMinutes(now, -totalMin), steps).activities;
+}
+
+export function buildTripSheet(day: string, fields: Partial<TripSheet> = {}) {
+  return { ...createEmptyTripSheet(day), driverId: DRIVER_ID, ...fields };
 }

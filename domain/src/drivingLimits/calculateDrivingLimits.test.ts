@@ -143,8 +143,17 @@ describe('breaks', () => {
         ['driving', 60],
         ['rest', 15],
         ['driving', 60],
-      ]).nextBreakMin,
+      ]).requiredBreakMin,
     ).toBe(30);
+  });
+
+  it('still asks for 45 minutes while the first break is running', () => {
+    expect(
+      calculateAfter([
+        ['driving', 60],
+        ['rest', 20],
+      ]).requiredBreakMin,
+    ).toBe(45);
   });
 
   it('holds no first part before any driving', () => {
@@ -153,7 +162,7 @@ describe('breaks', () => {
         ['other_work', 30],
         ['rest', 20],
         ['driving', 60],
-      ]).nextBreakMin,
+      ]).requiredBreakMin,
     ).toBe(45);
   });
 

@@ -23,7 +23,8 @@ export interface DrivingLimitsInput {
 export interface DrivingLimits {
   continuousDrivingMin: number;
   timeUntilBreakMin: number;
-  nextBreakMin: number;
+  /** The length that the running break needs, or else the next one. */
+  requiredBreakMin: number;
   dailyDrivingMin: number;
   dailyRemainingMin: number;
   extensionCount: number;
@@ -79,7 +80,9 @@ export function summariseRuleStates({
       MAX_CONTINUOUS_DRIVING_MS,
       breaks.drivingMs,
     ),
-    nextBreakMin: floorToMinutes(breaks.nextBreakMs),
+    requiredBreakMin: floorToMinutes(
+      breaks.runningBreak?.requiredMs ?? breaks.nextBreakMs,
+    ),
     dailyDrivingMin: floorToMinutes(dailyDriving.drivingMs),
     dailyRemainingMin: getRemainingMin(
       MAX_DAILY_DRIVING_MS,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common';
 import {
   findPeriodAt,
   mergeActivitySources,
@@ -14,6 +15,9 @@ import { evaluateRules, type RuleStates } from './evaluateRules';
 import { MAX_CREW_JOIN_DELAY_MS } from './legalLimits';
 import { buildTimeline } from './timeline';
 
+/** Three missed polls. */
+const MAX_FRESH_TACHO_AGE_MS = 15 * MINUTE_MS;
+
 interface DriverStatusInput {
   entries: StateEntry[];
   tachoActivities: TachoActivity[];
@@ -25,9 +29,12 @@ interface DriverStatusInput {
 export interface DriverStatus {
   rules: RuleStates;
   limits: DrivingLimits;
+  /** The merged sources, with their gaps left open. */
+  periods: RecordedPeriod[];
   /** What the limits count at this moment. Null when nothing is recorded for it. */
   currentPeriod: RecordedPeriod | null;
   tachoDataEndMs: number | null;
+  hasFreshTachoData: boolean;
 }
 
 /** Merges a driver's log with their tachograph data, and applies the rules to the result. */
@@ -52,9 +59,12 @@ export function calculateDriverStatus({
   return {
     rules,
     limits: summariseRuleStates(rules),
+    periods,
     currentPeriod: findPeriodAt(periods, nowMs) ?? null,
     tachoDataEndMs: lastTachoPeriod
       ? Math.min(lastTachoPeriod.endMs, nowMs)
       : null,
+    hasFreshTachoData:
+      nowMs - (lastTachoPeriod?.endMs ?? -Infinity) <= MAX_FRESH_TACHO_AGE_MS,
   };
 }

@@ -1,5 +1,6 @@
 import {
   clipPeriods,
+  findGaps,
   getDurationMs,
   joinPeriods,
   type Period,
@@ -32,21 +33,13 @@ export function buildTimeline(
   recordedPeriods: Period[],
   nowMs: number,
 ): Timeline {
-  const contiguousPeriods: Period[] = [];
-  const gaps: TimeSpan[] = [];
-  let previousEndMs = Infinity;
-  for (const period of recordedPeriods) {
-    if (period.startMs > nowMs) {
-      break;
-    }
-    if (previousEndMs < period.startMs) {
-      const gap = { startMs: previousEndMs, endMs: period.startMs };
-      gaps.push(gap);
-      contiguousPeriods.push({ activity: 'rest', ...gap });
-    }
-    contiguousPeriods.push(period);
-    previousEndMs = period.endMs;
-  }
+  const startedPeriods = recordedPeriods.filter(
+    ({ startMs }) => startMs <= nowMs,
+  );
+  const gaps = findGaps(startedPeriods);
+  const contiguousPeriods = startedPeriods
+    .concat(gaps.map(gap => ({ activity: 'rest', ...gap })))
+    .sort((a, b) => a.startMs - b.startMs);
   const periods = clipPeriods(joinPeriods(contiguousPeriods), {
     startMs: -Infinity,
     endMs: nowMs,

@@ -8,7 +8,7 @@ import {
 } from './legalLimits';
 import { getWeekStartMs, WEEK_MS } from './weeks';
 
-const BREAK_WARNING_LEAD_MS = 15 * MINUTE_MS;
+export const BREAK_WARNING_LEAD_MS = 15 * MINUTE_MS;
 /** Tachograph data corrects taps by a few minutes, which must not repeat a warning. */
 const WARNING_HYSTERESIS_MS = 10 * MINUTE_MS;
 

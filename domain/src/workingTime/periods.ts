@@ -48,6 +48,27 @@ export function findPeriodAt<Span extends TimeSpan>(
   );
 }
 
+/** Returns the part of `span` before `nowMs`. */
+export function getElapsedSpan(
+  { startMs, endMs }: TimeSpan,
+  nowMs: number,
+): TimeSpan {
+  return { startMs, endMs: Math.min(endMs, nowMs) };
+}
+
+/** Returns the spans between the neighbours of a sorted, disjoint list. */
+export function findGaps(periods: TimeSpan[]): TimeSpan[] {
+  const gaps: TimeSpan[] = [];
+  let previousEndMs = Infinity;
+  for (const { startMs, endMs } of periods) {
+    if (previousEndMs < startMs) {
+      gaps.push({ startMs: previousEndMs, endMs: startMs });
+    }
+    previousEndMs = endMs;
+  }
+  return gaps;
+}
+
 /** Returns the parts of `periods` that lie inside `bounds`. */
 export function clipPeriods<Span extends TimeSpan>(
   periods: Span[],

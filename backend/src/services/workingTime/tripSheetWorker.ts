@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { SECOND_MS } from '@kilopost/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
