@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
+import { CoDriverError } from '../../../store/crewStore';
 import { ApiError, NetworkError } from '../../../sync/api/errors';
 
 export function SignInFailureBanner({
@@ -29,7 +30,10 @@ export function SignInFailureBanner({
 
 function getFailureKind(
   error: unknown,
-): 'credentials' | 'tooManyAttempts' | 'server' {
+): 'credentials' | 'tooManyAttempts' | 'server' | CoDriverError['reason'] {
+  if (error instanceof CoDriverError) {
+    return error.reason;
+  }
   switch (error instanceof ApiError && error.code) {
     case 'invalid_credentials':
       return 'credentials';

@@ -12,6 +12,9 @@ export const auth = {
   failures: {
     credentials: 'Wrong company code, username or password.',
     tooManyAttempts: 'Too many tries. Wait 5 minutes, then try again.',
+    alreadySignedIn: 'This driver is already signed in on this device.',
+    notInCrew:
+      'This driver is not assigned to your vehicle. Ask dispatch to add them.',
     server: 'Signing in is not possible right now. Try again in a moment.',
   },
   signOut: {

@@ -1,0 +1,104 @@
+import {
+  findPeriodAt,
+  joinPeriods,
+  toIsoString,
+  type DriverStatus,
+} from '@kilopost/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Card } from '../../../shared/components/Card';
+import { Disc } from '../../../shared/components/Disc';
+import { Icon } from '../../../shared/components/Icon';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { SIZE, SPACING } from '../../../shared/theme';
+import { STATE_ICONS, STATE_TONES } from '../../../shared/theme/workingStates';
+import type { AppNavigation } from '../../../shared/types/navigation';
+import { joinParts } from '../../../shared/utils/joinParts';
+import { useNow } from '../../../store/hooks/useNow';
+import {
+  describeLimits,
+  LimitRings,
+} from '../../tachograph/components/LimitRings';
+import { describeDataSource } from '../../tachograph/describeDataSource';
+import { RunningTime } from '../../workingState/components/RunningTime';
+import { TachographMismatchBanner } from '../../workingState/components/TachographMismatchBanner';
+import { useStatePeriods } from '../../workingState/hooks/useStatePeriods';
+
+export function WorkingStateCard({
+  status,
+}: {
+  status: DriverStatus | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const formatter = useFormatter();
+  const now = useNow();
+  const period = findPeriodAt(joinPeriods(useStatePeriods()), Date.parse(now));
+  const tone = period && STATE_TONES[period.activity];
+  const title = period
+    ? t(`workingState.states.${period.activity}`)
+    : t('workingState.none.title');
+  const detail = period
+    ? t('workingState.since', {
+        time: formatter.formatShortTime(toIsoString(period.startMs), now),
+      })
+    : t('workingState.none.text');
+  return (
+    <Card>
+      <Touchable
+        label={joinParts([t('workingState.title'), title, detail], ', ')}
+        onPress={() => navigation.navigate('WorkingState')}
+        style={styles.header}
+      >
+        <Disc
+          icon={period ? STATE_ICONS[period.activity] : 'timer-outline'}
+          tone={tone}
+        />
+        <View style={styles.texts}>
+          <AppText
+            variant="title"
+            color={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        </View>
+        {period && <RunningTime startMs={period.startMs} />}
+        <Icon name="chevron-right" color="textSecondary" />
+      </Touchable>
+      <Touchable
+        label={describeLimits(t, formatter, status?.limits)}
+        onPress={() => navigation.navigate('Tachograph')}
+      >
+        <LimitRings limits={status?.limits} />
+      </Touchable>
+      {status && !status.hasFreshTachoData && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {describeDataSource(t, formatter, status)}
+        </AppText>
+      )}
+      <TachographMismatchBanner
+        status={status}
+        loggedState={period?.activity}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  texts: { flex: 1, paddingLeft: SPACING.sm },
+});

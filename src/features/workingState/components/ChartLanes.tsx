@@ -1,0 +1,108 @@
+import {
+  WORKING_STATES,
+  type Period,
+  type TimeSpan,
+  type WorkingState,
+} from '@kilopost/domain';
+import type { ReactElement } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../../shared/theme';
+import { STATE_TONES } from '../../../shared/theme/workingStates';
+import { getBarBounds, getTimeOffset } from '../chartScale';
+
+export const LANE_HEIGHT = 30;
+const BAR_HEIGHT = 24;
+const CHART_HEIGHT = LANE_HEIGHT * WORKING_STATES.length;
+
+export interface ChartMarks {
+  /** Inside the day, and closed. */
+  periods: Period[];
+  /** Unrecorded time, shaded across all lanes. */
+  gaps?: TimeSpan[];
+  selectedSpan?: TimeSpan;
+  nowMs: number;
+}
+
+interface ChartLanesProps extends ChartMarks {
+  daySpan: TimeSpan;
+  gridTimesMs: number[];
+}
+
+export function ChartLanes({
+  periods,
+  gaps = [],
+  selectedSpan,
+  nowMs,
+  daySpan,
+  gridTimesMs,
+}: ChartLanesProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Svg width="100%" height={CHART_HEIGHT}>
+      {WORKING_STATES.map(state => (
+        <Rect
+          key={state}
+          y={getBarTop(state)}
+          width="100%"
+          height={BAR_HEIGHT}
+          rx={3}
+          fill={colors.surfaceRaised}
+          opacity={0.6}
+        />
+      ))}
+      {gridTimesMs.map(timeMs => (
+        <Rect
+          key={timeMs}
+          x={getTimeOffset(timeMs, daySpan)}
+          width={1}
+          height={CHART_HEIGHT}
+          fill={colors.border}
+        />
+      ))}
+      {gaps.map(gap => (
+        <Rect
+          key={gap.startMs}
+          {...getBarBounds(gap, daySpan)}
+          height={CHART_HEIGHT}
+          fill={colors.textSecondary}
+          opacity={0.25}
+        />
+      ))}
+      {selectedSpan && (
+        <Rect
+          {...getBarBounds(selectedSpan, daySpan)}
+          y={0.5}
+          height={CHART_HEIGHT - 1}
+          rx={2}
+          fill={colors.text}
+          fillOpacity={0.1}
+          stroke={colors.textSecondary}
+        />
+      )}
+      {periods.map(period => (
+        <Rect
+          key={period.startMs}
+          {...getBarBounds(period, daySpan)}
+          y={getBarTop(period.activity)}
+          height={BAR_HEIGHT}
+          rx={2}
+          fill={colors[STATE_TONES[period.activity]]}
+        />
+      ))}
+      {nowMs >= daySpan.startMs && nowMs < daySpan.endMs && (
+        <Rect
+          x={getTimeOffset(nowMs, daySpan)}
+          width={2}
+          height={CHART_HEIGHT}
+          fill={colors.text}
+        />
+      )}
+    </Svg>
+  );
+}
+
+function getBarTop(state: WorkingState): number {
+  return (
+    WORKING_STATES.indexOf(state) * LANE_HEIGHT + (LANE_HEIGHT - BAR_HEIGHT) / 2
+  );
+}
