@@ -13,12 +13,14 @@ import { FUEL_COMMANDS } from './fuelCommands';
 import { MESSAGE_COMMANDS } from './messageCommands';
 import { PROOF_COMMANDS } from './proofCommands';
 import { ROUTE_COMMANDS } from './routeCommands';
+import { WORKING_TIME_COMMANDS } from './workingTimeCommands';
 
 export const DISPATCH_COMMANDS: DispatchCommand[] = [
   ...ROUTE_COMMANDS,
   ...PROOF_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...FUEL_COMMANDS,
+  ...WORKING_TIME_COMMANDS,
 ];
 
 /** Runs a command against the test company, in one transaction. */

@@ -27,13 +27,19 @@ import {
   createRouteTables,
   type RouteTables,
 } from './routes';
+import {
+  createWorkingTimeEndpoints,
+  createWorkingTimeTables,
+  type WorkingTimeTables,
+} from './workingTime';
 
 type Tables = AccountTables &
   FileTables &
   FuelTables &
   MessageTables &
   ProofTables &
-  RouteTables;
+  RouteTables &
+  WorkingTimeTables;
 
 /** A stand-in for the backend with one test company. Tests read and change `tables` directly. */
 export interface InMemoryBackend {
@@ -50,6 +56,7 @@ export function createInMemoryBackend(): InMemoryBackend {
     ...createRouteTables(),
     ...createFileTables(),
     ...createProofTables(),
+    ...createWorkingTimeTables(),
   };
   const endpoints = [
     ...createAccountEndpoints(tables),
@@ -58,6 +65,7 @@ export function createInMemoryBackend(): InMemoryBackend {
     ...createRouteEndpoints(tables),
     ...createFileEndpoints(tables),
     ...createProofEndpoints(tables),
+    ...createWorkingTimeEndpoints(tables),
   ];
 
   function getDriverId(sessionToken: string): string {

@@ -3,6 +3,7 @@ import type { Fleet } from './seedFleet';
 import { seedFuel } from './seedFuel';
 import { seedMessages } from './seedMessages';
 import { seedRoutes } from './seedRoutes';
+import { seedWorkingTime } from './seedWorkingTime';
 
 /** Fills the test company with work around the current time. */
 export async function seedSampleData(
@@ -12,4 +13,5 @@ export async function seedSampleData(
   await seedFuel(database, fleet);
   await seedRoutes(database, fleet);
   await seedMessages(database, fleet);
+  await seedWorkingTime(database, fleet);
 }

@@ -71,6 +71,12 @@ export class Formatter {
       : this.t('formats.hoursAndMinutes', { hours, minutes });
   }
 
+  /** "0:48" or "34:20", as a tachograph shows a duration. */
+  formatHours(minuteCount: number): string {
+    const minutes = String(minuteCount % MINUTES_PER_HOUR).padStart(2, '0');
+    return `${Math.floor(minuteCount / MINUTES_PER_HOUR)}:${minutes}`;
+  }
+
   formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
     // i18next caches the Intl formatter, which is slow to construct on Hermes.
     return this.t('formats.number', {

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { CoDriverSignInScreen } from '../features/auth/screens/CoDriverSignInScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { CaptureDocumentScreen } from '../features/documents/screens/CaptureDocumentScreen';
 import { DocumentScreen } from '../features/documents/screens/DocumentScreen';
@@ -27,6 +28,11 @@ import { StopDetailScreen } from '../features/routes/screens/StopDetailScreen';
 import { ScanScreen } from '../features/scans/screens/ScanScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SignatureScreen } from '../features/signatures/screens/SignatureScreen';
+import { TachographScreen } from '../features/tachograph/screens/TachographScreen';
+import { TripSheetScreen } from '../features/tripSheets/screens/TripSheetScreen';
+import { TripSheetsScreen } from '../features/tripSheets/screens/TripSheetsScreen';
+import { ActivityRecordScreen } from '../features/workingState/screens/ActivityRecordScreen';
+import { WorkingStateScreen } from '../features/workingState/screens/WorkingStateScreen';
 import { HeaderControlsContext } from '../shared/components/ScreenHeader';
 import { useTheme, type Theme } from '../shared/theme';
 import type { ScreenParams } from '../shared/types/navigation';
@@ -80,6 +86,21 @@ export function AppNavigator(): ReactElement {
               <Stack.Screen
                 name="UpcomingDirective"
                 component={UpcomingDirectiveScreen}
+              />
+              <Stack.Screen
+                name="WorkingState"
+                component={WorkingStateScreen}
+              />
+              <Stack.Screen
+                name="ActivityRecord"
+                component={ActivityRecordScreen}
+              />
+              <Stack.Screen name="Tachograph" component={TachographScreen} />
+              <Stack.Screen name="TripSheets" component={TripSheetsScreen} />
+              <Stack.Screen name="TripSheet" component={TripSheetScreen} />
+              <Stack.Screen
+                name="CoDriverSignIn"
+                component={CoDriverSignInScreen}
               />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />

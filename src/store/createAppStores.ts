@@ -5,6 +5,7 @@ import type { Services } from '../shared/services/Services';
 import { SyncEngine } from '../sync/SyncEngine';
 import { createAnnouncer, type Announcer } from './announcer';
 import { createAuthStore, type AuthStore } from './authStore';
+import { createCrewStore, type CrewStore } from './crewStore';
 import { createFilesStore, type FilesStore } from './files/filesStore';
 import { createFuelStore, type FuelStore } from './fuel/fuelStore';
 import {
@@ -15,6 +16,10 @@ import { createPositionStore, type PositionStore } from './positionStore';
 import { createProofStore, type ProofStore } from './proof/proofStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import {
+  createWorkingTimeStore,
+  type WorkingTimeStore,
+} from './workingTime/workingTimeStore';
 
 export interface AppStores {
   i18n: I18n;
@@ -23,6 +28,7 @@ export interface AppStores {
   startup: StoreApi<{ status: 'loading' | 'ready' | 'failed' }>;
   announcer: Announcer;
   auth: AuthStore;
+  crew: CrewStore;
   files: FilesStore;
   fuel: FuelStore;
   messages: MessagesStore;
@@ -30,6 +36,7 @@ export interface AppStores {
   proof: ProofStore;
   routes: RoutesStore;
   settings: SettingsStore;
+  workingTime: WorkingTimeStore;
 }
 
 /** Builds every store. Nothing is read or sent until `createAppRuntime` starts them. */
@@ -39,12 +46,14 @@ export function createAppStores(services: Services): AppStores {
   const position = createPositionStore(sync);
   const routes = createRoutesStore(sync, position);
   const files = createFilesStore(sync, routes.collection);
+  const workingTime = createWorkingTimeStore(sync, position);
   return {
     i18n,
     sync,
     startup: createStore(() => ({ status: 'loading' })),
     announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
+    crew: createCrewStore(sync, workingTime),
     files,
     fuel: createFuelStore(sync),
     messages: createMessagesStore(sync),
@@ -52,5 +61,6 @@ export function createAppStores(services: Services): AppStores {
     proof: createProofStore(sync, routes.collection, files),
     routes,
     settings: createSettingsStore(sync),
+    workingTime,
   };
 }

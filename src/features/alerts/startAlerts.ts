@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { AppStores } from '../../store/createAppStores';
 import { startBackgroundDelivery } from './startBackgroundDelivery';
 import { startDirectiveAlerts } from './startDirectiveAlerts';
+import { startDrivingWarnings } from './startDrivingWarnings';
 import { startMessageAlerts } from './startMessageAlerts';
 import { startRouteAlerts } from './startRouteAlerts';
 import { startSignOutCleanup } from './startSignOutCleanup';
@@ -11,6 +12,7 @@ const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [
   startMessageAlerts,
   startRouteAlerts,
   startDirectiveAlerts,
+  startDrivingWarnings,
 ];
 
 export function startAlerts(stores: AppStores): Unsubscribe {

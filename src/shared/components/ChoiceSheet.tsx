@@ -71,7 +71,7 @@ export function ChoiceSheet<Value extends string>({
   );
 }
 
-function RadioMark({ isChecked }: { isChecked: boolean }): ReactElement {
+export function RadioMark({ isChecked }: { isChecked: boolean }): ReactElement {
   return isChecked ? (
     <Icon name="radiobox-marked" color="accent" />
   ) : (

@@ -1,4 +1,4 @@
-import type { StopDocument, StopTarget } from '@kilopost/domain';
+import type { StopDocument, StopTarget, WorkingState } from '@kilopost/domain';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -22,6 +22,13 @@ export type ScreenParams = {
   UpcomingDirective: undefined;
   FuelRecord: { recordId: string };
   RefuelForm: { recordId: string } | undefined;
+  WorkingState: undefined;
+  ActivityRecord:
+    { start: string; end: string; state?: WorkingState } | undefined;
+  Tachograph: undefined;
+  TripSheets: undefined;
+  TripSheet: { day: string };
+  CoDriverSignIn: undefined;
   Outbox: undefined;
   Settings: undefined;
 };

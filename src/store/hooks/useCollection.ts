@@ -3,13 +3,13 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LoadStatus } from '../../shared/components/LoadState';
 import { useIsConnected } from '../../shared/hooks/useIsConnected';
-import type { Collection } from '../../sync/collections/Collection';
+import type { ReadableCollection } from '../../sync/collections/Collection';
 import type { CollectionView } from '../../sync/collections/collectionDefinition';
 import { useStores } from './useStores';
 
 /** Returns the active driver's view of a collection, without fetching it. */
 export function useCollectionView<Data>(
-  collection: Collection<Data>,
+  collection: ReadableCollection<Data>,
 ): CollectionView<Data> {
   const driverId = useStore(
     useStores().sync.sessions.store,
@@ -20,7 +20,7 @@ export function useCollectionView<Data>(
 
 /** Returns a screen's collection from the cache, and fetches it each time the screen opens. */
 export function useCollection<Data>(
-  collection: Collection<Data>,
+  collection: ReadableCollection<Data>,
 ): CollectionView<Data> & LoadStatus {
   const view = useCollectionView(collection);
   const isConnected = useIsConnected();

@@ -12,6 +12,12 @@ import {
   type CollectionView,
 } from './collectionDefinition';
 
+/** What a screen needs of a collection, or of a view that joins several. */
+export type ReadableCollection<Data> = Pick<
+  Collection<Data>,
+  'store' | 'getView' | 'fetchData'
+>;
+
 /** One GET endpoint as screens see it: each owner's cache with the pending writes applied. */
 export class Collection<Data> {
   /** The views by owner id. Read it through `getView`. */

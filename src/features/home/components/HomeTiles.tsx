@@ -30,6 +30,16 @@ export function HomeTiles(): ReactElement {
       onPress: () => navigation.navigate('Fuel'),
     },
     {
+      icon: 'gauge',
+      label: t('tachograph.title'),
+      onPress: () => navigation.navigate('Tachograph'),
+    },
+    {
+      icon: 'clipboard-text-clock-outline',
+      label: t('tripSheets.title'),
+      onPress: () => navigation.navigate('TripSheets'),
+    },
+    {
       icon: 'file-document-outline',
       label: t('documents.title'),
       onPress: () => navigation.navigate('Documents'),

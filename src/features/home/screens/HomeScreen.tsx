@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../shared/components/Avatar';
 import { RowGroup } from '../../../shared/components/Card';
 import { Disc } from '../../../shared/components/Disc';
 import { Row } from '../../../shared/components/Row';
@@ -9,8 +8,11 @@ import { Screen } from '../../../shared/components/Screen';
 import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import { SPACING } from '../../../shared/theme';
 import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
+import { CrewButton } from '../../auth/components/CrewButton';
+import { CrewExpiryBanner } from '../../auth/components/CrewExpiryBanner';
 import { CurrentRouteSection } from '../../routes/components/CurrentRouteSection';
 import { HomeTiles } from '../components/HomeTiles';
+import { WorkingTimeSection } from '../components/WorkingTimeSection';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,18 +37,21 @@ export function HomeScreen(): ReactElement {
     <Screen
       title={driverName}
       subtitle={profile?.vehicle?.plate ?? profile?.company.name}
-      leading={<Avatar name={driverName} />}
+      leading={<CrewButton driverName={driverName} />}
       isFullWidth={isWide}
     >
+      <CrewExpiryBanner />
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.narrowColumn}>
+            <WorkingTimeSection />
             <HomeTiles />
           </View>
           <View style={styles.wideColumn}>{routeSection}</View>
         </View>
       ) : (
         <>
+          <WorkingTimeSection />
           {routeSection}
           <HomeTiles />
         </>

@@ -2,6 +2,7 @@ import { alerts } from './alerts';
 import { auth } from './auth';
 import { camera } from './camera';
 import { common } from './common';
+import { crew } from './crew';
 import { documents } from './documents';
 import { errors } from './errors';
 import { files } from './files';
@@ -18,12 +19,16 @@ import { scans } from './scans';
 import { settings } from './settings';
 import { signatures } from './signatures';
 import { stops } from './stops';
+import { tachograph } from './tachograph';
+import { tripSheets } from './tripSheets';
+import { workingState } from './workingState';
 
 export const en = {
   alerts,
   auth,
   camera,
   common,
+  crew,
   documents,
   errors,
   files,
@@ -40,4 +45,7 @@ export const en = {
   settings,
   signatures,
   stops,
+  tachograph,
+  tripSheets,
+  workingState,
 };

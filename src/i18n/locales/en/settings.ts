@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Settings',
-  driver: 'Driver',
   device: 'This device',
   location: {
     title: 'Location',
