@@ -181,3 +181,40 @@ test('the date scroller reaches a day that is not loaded', async ({
   await expect(phone.getText('Old message 1')).toBeInViewport();
   await scrollToText(phone, 'Message 200', 1_500);
 });
+
+test('a backlog longer than a page opens at its start', async ({
+  backend,
+  fleet,
+  phone,
+}) => {
+  await insertMessageHistory(backend, fleet.vehicleId, 140, { isRead: false });
+
+  await openThread(phone);
+
+  await expect
+    .poll(() => getUnreadBodies(backend, fleet.vehicleId))
+    .not.toContain('Message 1');
+  await expect(phone.getText('94 unread')).toBeInViewport();
+});
+
+test('sending from the middle of the history returns to the latest message', async ({
+  backend,
+  fleet,
+  phone,
+}) => {
+  await insertMessageHistory(backend, fleet.vehicleId, 200, { interval: '0' });
+  await backend.runSql(
+    `insert into messages (vehicle_id, body, sent_at, read_at)
+     select $1, format('Day %s, message %s', age, number), now() - age * interval '1 day', now()
+     from unnest(array[70, 40]) as age, generate_series(1, age) as number`,
+    [fleet.vehicleId],
+  );
+  await openThread(phone);
+  await phone.pressControl('Jump to date');
+  await phone.pressControl(/, 40 messages$/);
+  await expect(phone.getText('Day 40, message 1')).toBeInViewport();
+
+  await sendMessage(phone, 'Leaving now');
+
+  await expect(phone.getText(/· Sent$/)).toBeInViewport();
+});
