@@ -17,11 +17,12 @@ test('message thread', async ({ backend, fleet, phone }) => {
   await phone.pressControl('Messages, 2');
   await saveScreenshotInAllSizes(phone, 'messages/thread');
   await phone.pressControl('Jump to date');
+  await saveScreenshotInAllSizes(phone, 'messages/dates');
   await phone
     .getControl(/, 2 messages$/)
     .nth(1)
     .click();
-  await saveScreenshotInAllSizes(phone, 'messages/dates');
+  await saveScreenshot(phone, 'messages/earlier-day');
   await phone.pressControl('Hide dates');
 
   await phone.setSwitch('airplaneMode', true);

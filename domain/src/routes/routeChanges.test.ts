@@ -35,6 +35,7 @@ it.each([
     ['edited'],
     { stops: [{ ...first, windowTo: '2027-01-08T12:00:00.000Z' }, second] },
   ],
+  ['a new file', ['extended'], { files: [{ id: 'id', storageKey: 'key' }] }],
   ['a removed stop', ['edited'], { stops: [first] }],
   ['a new stop order', ['edited'], { stops: [second, first] }],
   ['an inserted stop', ['extended'], { stops: [first, buildStop(), second] }],

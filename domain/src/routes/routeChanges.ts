@@ -2,7 +2,7 @@ import { isRouteOpen } from './progress';
 import type { Route } from './schemas';
 
 export interface RouteChange {
-  /** `extended`: stops or tasks were added, and nothing else. `withdrawn`: deleted or reassigned. */
+  /** `extended`: stops, tasks or files were added, and nothing else. `withdrawn`: deleted or reassigned. */
   kind: 'added' | 'extended' | 'edited' | 'cancelled' | 'withdrawn';
   route: Route;
 }
@@ -47,7 +47,7 @@ function getChangeKind(
   return entries.length > keptEntries.length ? 'extended' : null;
 }
 
-/** Serialises the fields that dispatch plans: one entry for the route, and one for each stop and task. */
+/** Serialises the fields that dispatch plans: one entry for the route, and one for each stop, task and file. */
 function listPlanEntries(route: Route): string[] {
   const stopEntries = route.stops.flatMap(stop => [
     [
@@ -66,5 +66,8 @@ function listPlanEntries(route: Route): string[] {
     ],
     ...stop.tasks.map(task => [task.id, task.kind, task.text]),
   ]);
-  return [route.name, ...stopEntries].map(entry => JSON.stringify(entry));
+  const fileEntries = route.files.map(file => [file.id, file.storageKey]);
+  return [route.name, ...stopEntries, ...fileEntries].map(entry =>
+    JSON.stringify(entry),
+  );
 }
