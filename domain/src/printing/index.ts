@@ -1,0 +1,4 @@
+export * from './handoverStops';
+export * from './layout';
+export * from './raster';
+export * from './schemas';
