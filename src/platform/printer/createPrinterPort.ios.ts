@@ -1,0 +1,1 @@
+export { createBlePrinterPort as createPrinterPort } from './blePrinterPort';
