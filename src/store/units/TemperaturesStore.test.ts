@@ -105,6 +105,19 @@ it('shows a sent manual reading once', async () => {
   expect(runtime.getReadings()).toHaveLength(1);
 });
 
+it('keeps the last polled readings after an offline detach', async () => {
+  const { backend, device, runtime } = await signIn([]);
+  backend.tables.readingsByUnitId[ATTACHMENT.unit.id] = buildReadings({
+    '09:45': 4,
+  });
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  device.network.setConnected(false);
+
+  await runtime.stores.units.detachUnit(ATTACHMENT.unit);
+
+  expect(runtime.getReadings()).toHaveLength(1);
+});
+
 it('clears the readings at sign-out', async () => {
   const { device, runtime } = await signIn(buildReadings({ '09:00': 4 }));
 

@@ -2,7 +2,6 @@ import {
   DAY_MS,
   getLoggedAttachments,
   HOUR_MS,
-  isAttachmentOpen,
   listLogDayStarts,
   toIsoString,
   type UnitAttachment,
@@ -30,9 +29,7 @@ export function listReadingSegments(
     const days = listLogDayStarts(attachment, now).map(startMs =>
       createDaySegment(unitId, startMs),
     );
-    return isAttachmentOpen(attachment)
-      ? [...days, createRecentSegment(unitId)]
-      : days;
+    return [...days, createRecentSegment(unitId)];
   });
 }
 

@@ -18,11 +18,7 @@ export function PrinterRow(): ReactElement {
         <Disc icon="printer-pos" tone={tone === 'warning' ? tone : 'accent'} />
       }
       title={t('printer.title')}
-      detail={joinParts([
-        printer?.name,
-        printer && t('printer.millimetres', { width: printer.paperWidth }),
-        t(`printer.statuses.${name}`),
-      ])}
+      detail={joinParts([printer?.name, t(`printer.statuses.${name}`)])}
       onPress={() => navigation.navigate('Printer')}
     />
   );

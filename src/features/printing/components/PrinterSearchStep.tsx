@@ -16,6 +16,8 @@ import { useStores } from '../../../store/hooks/useStores';
 import { usePrinterSearch } from '../hooks/usePrinterSearch';
 import { PairingSteps } from './PairingSteps';
 
+const ADDRESS_SUFFIX_LENGTH = 5;
+
 export function PrinterSearchStep({
   onPaired,
 }: {
@@ -49,7 +51,7 @@ export function PrinterSearchStep({
       <Row
         key={device.id}
         leading={<Disc icon="bluetooth" />}
-        title={device.name}
+        title={getDeviceTitle(device, devices)}
         detail={isConnecting ? t('printer.statuses.connecting') : undefined}
         trailing={
           isConnecting ? <ActivityIndicator color={colors.accent} /> : undefined
@@ -106,4 +108,17 @@ export function PrinterSearchStep({
       )}
     </Screen>
   );
+}
+
+/** Printers of one model share a name. Their self-test page shows the address that tells them apart. */
+function getDeviceTitle(
+  device: PrinterDevice,
+  devices: PrinterDevice[],
+): string {
+  const isAmbiguous = devices.some(
+    ({ id, name }) => name === device.name && id !== device.id,
+  );
+  return isAmbiguous
+    ? `${device.name} (${device.id.slice(-ADDRESS_SUFFIX_LENGTH)})`
+    : device.name;
 }

@@ -50,6 +50,12 @@ describe('pairing', () => {
     expect(screen.getByRole('button', { name: 'RPP-02N' })).toBeOnTheScreen();
   });
 
+  it('tells two printers of one model apart', async () => {
+    await openPairing(({ printer }) => (printer.devices[1].name = 'RPP-02N'));
+
+    expect(screen.getByText('RPP-02N (5E:B2)')).toBeOnTheScreen();
+  });
+
   it('says when the search finds nothing', async () => {
     await openPairing(({ printer }) => printer.setPowered(false));
 

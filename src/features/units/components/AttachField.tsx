@@ -2,6 +2,7 @@ import { buildUnitIndex, searchUnits } from '@kilopost/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
+import { Banner } from '../../../shared/components/Banner';
 import { RowGroup } from '../../../shared/components/Card';
 import { Disc } from '../../../shared/components/Disc';
 import { Icon } from '../../../shared/components/Icon';
@@ -40,7 +41,6 @@ export function AttachField({
         label={t('units.attach.field')}
         placeholder={t('units.attach.placeholder')}
         value={form.text}
-        errorText={form.errorText}
         editable={!form.isAttaching}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -48,6 +48,13 @@ export function AttachField({
         onChangeText={form.changeText}
         onSubmitEditing={() => form.attachByNumber(form.text)}
       />
+      {form.errorText ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          text={form.errorText}
+        />
+      ) : null}
       {matches.length > 0 && (
         <RowGroup>
           {matches

@@ -83,13 +83,13 @@ export function UnitCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: SPACING.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.xs,
   },
   number: { flexShrink: 1 },
 });

@@ -1,0 +1,72 @@
+import { findLatestReading, type UnitAttachment } from '@kilopost/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import {
+  LoadPlaceholder,
+  StaleDataBanner,
+} from '../../../shared/components/LoadState';
+import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
+import { SPACING } from '../../../shared/theme';
+import { useReadings } from '../hooks/useReadings';
+import { LatestReadingCard } from './LatestReadingCard';
+import { RecentReadingList } from './RecentReadingList';
+import { TemperatureHistory } from './TemperatureHistory';
+
+export function UnitTemperatures({
+  attachment,
+  now,
+}: {
+  attachment: UnitAttachment;
+  now: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWideWindow();
+  const readings = useReadings(attachment.unit.id);
+  const latestReading = findLatestReading(readings.data, now);
+  if (!latestReading) {
+    return readings.isLoaded ? (
+      <>
+        <StaleDataBanner status={readings} />
+        <EmptyState
+          icon="thermometer"
+          title={t('temperatures.empty.title')}
+          text={t('temperatures.empty.text')}
+        />
+      </>
+    ) : (
+      <LoadPlaceholder status={readings} />
+    );
+  }
+  const history = (
+    <TemperatureHistory
+      attachment={attachment}
+      readings={readings.data}
+      now={now}
+    />
+  );
+  return (
+    <>
+      <StaleDataBanner status={readings} />
+      <View style={styles.columns}>
+        <View style={styles.mainColumn}>
+          <LatestReadingCard
+            unit={attachment.unit}
+            reading={latestReading}
+            now={now}
+          />
+          {!isWide && history}
+          <RecentReadingList readings={readings.data} now={now} />
+        </View>
+        {isWide && <View style={styles.historyColumn}>{history}</View>}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  mainColumn: { flex: 2, gap: SPACING.md },
+  historyColumn: { flex: 3, gap: SPACING.md },
+});
