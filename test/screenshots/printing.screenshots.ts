@@ -1,6 +1,7 @@
 import { seedSampleData } from '../../dev/seed/seedSampleData';
 import { expect, test } from '../support/fixtures';
 import { pairPrinter } from '../support/previewPrinter';
+import { drawSignature, openNextStop } from '../support/proofSteps';
 import { saveScreenshot, saveScreenshotInAllSizes } from './saveScreenshot';
 
 test('pairing', async ({ page, phone }) => {
@@ -42,6 +43,19 @@ test('print', async ({ backend, fleet, phone }) => {
   await phone.pressControl('Done');
   await phone.setSwitch('airplaneMode', true);
   await saveScreenshot(phone, 'print/offline-80-mm');
+});
+
+test('signed handover', async ({ backend, fleet, phone }) => {
+  await seedSampleData(backend.database, fleet);
+  await phone.signIn();
+  await openNextStop(phone);
+  await phone.pressControl('Signature');
+  await phone.fillField('Signer’s name', 'Petra Müller');
+  await drawSignature(phone);
+  await phone.pressControl('Save');
+  await phone.pressControl('Print handover');
+  await phone.getText(/^Time zone/).scrollIntoViewIfNeeded();
+  await saveScreenshot(phone, 'print/signed-without-printer');
 });
 
 test('print failures', async ({ backend, fleet, phone }) => {
