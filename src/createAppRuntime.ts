@@ -1,5 +1,6 @@
 import { startAlerts } from './features/alerts/startAlerts';
 import { startRejectionToasts } from './features/outbox/startRejectionToasts';
+import { startPrinting } from './features/printing/startPrinting';
 import type { Services } from './shared/services/Services';
 import type { Unsubscribe } from './shared/utils/emitter';
 import { createAppStores, type AppStores } from './store/createAppStores';
@@ -31,10 +32,12 @@ export function createAppRuntime(services: Services): AppRuntime {
     }
     backgroundTasks = [
       startAlerts(stores),
+      startPrinting(stores),
       startRejectionToasts(stores),
       stores.position.startTracking(),
       stores.files.startCaching(),
       stores.sync.startSync(),
+      stores.temperatures.startCaching(),
     ];
     stores.startup.setState({ status: 'ready' });
   }

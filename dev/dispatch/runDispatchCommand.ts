@@ -13,10 +13,12 @@ import { FUEL_COMMANDS } from './fuelCommands';
 import { MESSAGE_COMMANDS } from './messageCommands';
 import { PROOF_COMMANDS } from './proofCommands';
 import { ROUTE_COMMANDS } from './routeCommands';
+import { UNIT_COMMANDS } from './unitCommands';
 import { WORKING_TIME_COMMANDS } from './workingTimeCommands';
 
 export const DISPATCH_COMMANDS: DispatchCommand[] = [
   ...ROUTE_COMMANDS,
+  ...UNIT_COMMANDS,
   ...PROOF_COMMANDS,
   ...MESSAGE_COMMANDS,
   ...FUEL_COMMANDS,

@@ -28,6 +28,11 @@ import {
   type RouteTables,
 } from './routes';
 import {
+  createUnitEndpoints,
+  createUnitTables,
+  type UnitTables,
+} from './units';
+import {
   createWorkingTimeEndpoints,
   createWorkingTimeTables,
   type WorkingTimeTables,
@@ -39,6 +44,7 @@ type Tables = AccountTables &
   MessageTables &
   ProofTables &
   RouteTables &
+  UnitTables &
   WorkingTimeTables;
 
 /** A stand-in for the backend with one test company. Tests read and change `tables` directly. */
@@ -54,6 +60,7 @@ export function createInMemoryBackend(): InMemoryBackend {
     ...createFuelTables(),
     ...createMessageTables(),
     ...createRouteTables(),
+    ...createUnitTables(),
     ...createFileTables(),
     ...createProofTables(),
     ...createWorkingTimeTables(),
@@ -63,6 +70,7 @@ export function createInMemoryBackend(): InMemoryBackend {
     ...createFuelEndpoints(tables),
     ...createMessageEndpoints(tables),
     ...createRouteEndpoints(tables),
+    ...createUnitEndpoints(tables),
     ...createFileEndpoints(tables),
     ...createProofEndpoints(tables),
     ...createWorkingTimeEndpoints(tables),

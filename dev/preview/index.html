@@ -65,6 +65,13 @@
         Notifications denied</label
       >
       <label><input type="checkbox" id="landscape" /> Landscape</label>
+      <label
+        ><input type="checkbox" data-switch="bluetoothOff" /> Bluetooth
+        off</label
+      >
+      <label
+        ><input type="checkbox" data-switch="printerOff" /> Printer off</label
+      >
       <h2>Dispatch</h2>
       <!-- dispatch buttons -->
       <h2>Log</h2>

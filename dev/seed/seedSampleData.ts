@@ -3,6 +3,7 @@ import type { Fleet } from './seedFleet';
 import { seedFuel } from './seedFuel';
 import { seedMessages } from './seedMessages';
 import { seedRoutes } from './seedRoutes';
+import { seedUnits } from './seedUnits';
 import { seedWorkingTime } from './seedWorkingTime';
 
 /** Fills the test company with work around the current time. */
@@ -12,6 +13,7 @@ export async function seedSampleData(
 ): Promise<void> {
   await seedFuel(database, fleet);
   await seedRoutes(database, fleet);
+  await seedUnits(database, fleet);
   await seedMessages(database, fleet);
   await seedWorkingTime(database, fleet);
 }

@@ -11,6 +11,7 @@ import {
   BrowserPdfView,
 } from './browserFiles';
 import { browserPermissions } from './browserPermissions';
+import { BrowserPrinter } from './BrowserPrinter';
 import { BrowserSpeaker } from './BrowserSpeaker';
 import { browserUploadStorage } from './browserUploadStorage';
 import { logDeviceEvent } from './deviceLog';
@@ -66,6 +67,7 @@ export function createBrowserServices(): Services {
       },
     },
     permissions: browserPermissions,
+    printer: new BrowserPrinter(),
     links: {
       openUrl(url) {
         const isInstalled = !url.startsWith(MISSING_APP_SCHEME);

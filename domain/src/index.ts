@@ -5,6 +5,8 @@ export * from './fuel';
 export * from './messages';
 export * from './numbers';
 export * from './files';
+export * from './printing';
 export * from './proof';
 export * from './routes';
+export * from './units';
 export * from './workingTime';

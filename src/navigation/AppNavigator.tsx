@@ -21,16 +21,20 @@ import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { MessagesScreen } from '../features/messages/screens/MessagesScreen';
 import { SyncBadge } from '../features/outbox/components/SyncBadge';
 import { OutboxScreen } from '../features/outbox/screens/OutboxScreen';
+import { PrinterScreen } from '../features/printing/screens/PrinterScreen';
+import { PrintScreen } from '../features/printing/screens/PrintScreen';
 import { ActiveRouteScreen } from '../features/routes/screens/ActiveRouteScreen';
 import { RouteDetailScreen } from '../features/routes/screens/RouteDetailScreen';
 import { RoutesScreen } from '../features/routes/screens/RoutesScreen';
 import { StopDetailScreen } from '../features/routes/screens/StopDetailScreen';
 import { ScanScreen } from '../features/scans/screens/ScanScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { TemperaturesScreen } from '../features/units/screens/TemperaturesScreen';
 import { SignatureScreen } from '../features/signatures/screens/SignatureScreen';
 import { TachographScreen } from '../features/tachograph/screens/TachographScreen';
 import { TripSheetScreen } from '../features/tripSheets/screens/TripSheetScreen';
 import { TripSheetsScreen } from '../features/tripSheets/screens/TripSheetsScreen';
+import { UnitsScreen } from '../features/units/screens/UnitsScreen';
 import { ActivityRecordScreen } from '../features/workingState/screens/ActivityRecordScreen';
 import { WorkingStateScreen } from '../features/workingState/screens/WorkingStateScreen';
 import { HeaderControlsContext } from '../shared/components/ScreenHeader';
@@ -104,6 +108,13 @@ export function AppNavigator(): ReactElement {
               />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Units" component={UnitsScreen} />
+              <Stack.Screen
+                name="Temperatures"
+                component={TemperaturesScreen}
+              />
+              <Stack.Screen name="Print" component={PrintScreen} />
+              <Stack.Screen name="Printer" component={PrinterScreen} />
             </>
           ) : (
             <Stack.Screen name="SignIn" component={SignInScreen} />

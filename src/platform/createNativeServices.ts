@@ -21,6 +21,7 @@ import { createMapView } from './mapView';
 import { createNotifications } from './notifications';
 import { PdfView } from './pdfView';
 import { createPermissions } from './permissions';
+import { createPrinterPort } from './printer/createPrinterPort';
 import { speaker } from './speaker';
 import { uploadStorage } from './uploadStorage';
 
@@ -49,6 +50,7 @@ export function createNativeServices(
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     location: createLocationProvider(permissions),
     permissions,
+    printer: createPrinterPort(console),
     links,
     MapView: mapboxAccessToken ? createMapView(mapboxAccessToken) : null,
     DateTimePicker,

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   checkMultiple,
   requestMultiple,
@@ -41,3 +42,22 @@ it('requests notifications through their own API', async () => {
 
   expect(await createPermissions().request('notifications')).toBe('blocked');
 });
+
+it.each([
+  [30, 'granted'],
+  [31, 'requestable'],
+])(
+  'reads unrequested Bluetooth on Android API %i as %s',
+  async (apiLevel, expected) => {
+    const os = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(apiLevel);
+    checkMultiple.mockImplementation(async names =>
+      Object.fromEntries(names.map(name => [name, 'denied'])),
+    );
+
+    const status = await createPermissions().getStatus('bluetooth');
+    os.restore();
+
+    expect(status).toBe(expected);
+  },
+);

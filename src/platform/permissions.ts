@@ -16,6 +16,7 @@ import type {
 } from '../shared/services/device';
 
 const { ANDROID, IOS } = PERMISSIONS;
+const ANDROID_12_API_LEVEL = 31;
 
 /** Any one of a name's native permissions is sufficient. Android 12 requires asking for both locations at once. */
 function getNativePermissions(
@@ -29,14 +30,27 @@ function getNativePermissions(
         : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION];
     case 'camera':
       return isIos ? [IOS.CAMERA] : [ANDROID.CAMERA];
+    case 'bluetooth':
+      return isIos ? [IOS.BLUETOOTH] : getAndroidBluetoothPermissions();
   }
+}
+
+/** Before Android 12, Bluetooth is granted at installation. */
+function getAndroidBluetoothPermissions(): Permission[] {
+  return Number(Platform.Version) >= ANDROID_12_API_LEVEL
+    ? [ANDROID.BLUETOOTH_CONNECT, ANDROID.BLUETOOTH_SCAN]
+    : [];
 }
 
 function combineStatuses(
   statusesByPermission: Record<string, NativeStatus>,
 ): PermissionStatus {
   const statuses = Object.values(statusesByPermission);
-  if (statuses.includes('granted') || statuses.includes('limited')) {
+  if (
+    statuses.length === 0 ||
+    statuses.includes('granted') ||
+    statuses.includes('limited')
+  ) {
     return 'granted';
   }
   if (statuses.includes('denied')) {

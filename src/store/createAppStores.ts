@@ -13,9 +13,13 @@ import {
   type MessagesStore,
 } from './messages/messagesStore';
 import { createPositionStore, type PositionStore } from './positionStore';
+import { PrinterConnection } from './printing/PrinterConnection';
+import { PrintJobs } from './printing/PrintJobs';
 import { createProofStore, type ProofStore } from './proof/proofStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { TemperaturesStore } from './units/TemperaturesStore';
+import { createUnitsStore, type UnitsStore } from './units/unitsStore';
 import {
   createWorkingTimeStore,
   type WorkingTimeStore,
@@ -34,8 +38,12 @@ export interface AppStores {
   messages: MessagesStore;
   position: PositionStore;
   proof: ProofStore;
+  printerConnection: PrinterConnection;
+  printJobs: PrintJobs;
   routes: RoutesStore;
   settings: SettingsStore;
+  temperatures: TemperaturesStore;
+  units: UnitsStore;
   workingTime: WorkingTimeStore;
 }
 
@@ -47,6 +55,8 @@ export function createAppStores(services: Services): AppStores {
   const routes = createRoutesStore(sync, position);
   const files = createFilesStore(sync, routes.collection);
   const workingTime = createWorkingTimeStore(sync, position);
+  const units = createUnitsStore(sync);
+  const printerConnection = new PrinterConnection(sync);
   return {
     i18n,
     sync,
@@ -59,8 +69,12 @@ export function createAppStores(services: Services): AppStores {
     messages: createMessagesStore(sync),
     position,
     proof: createProofStore(sync, routes.collection, files),
+    printerConnection,
+    printJobs: new PrintJobs(sync, printerConnection),
     routes,
     settings: createSettingsStore(sync),
+    temperatures: new TemperaturesStore(sync, units),
+    units,
     workingTime,
   };
 }

@@ -25,6 +25,7 @@ import {
   type WriteOrigin,
   type WriteSummary,
 } from './outbox/WriteKind';
+import { WriteResults } from './outbox/WriteResults';
 import { DeviceStorage } from './storage/DeviceStorage';
 import { StoredValue, type StoredValueDefinition } from './storage/StoredValue';
 
@@ -49,6 +50,7 @@ export class SyncEngine {
   readonly api: ApiClient;
   readonly outbox: Outbox;
   readonly sender: OutboxSender;
+  readonly writeResults: WriteResults;
   readonly profile: Collection<Profile | null>;
   private readonly collections = new Set<AnyCollection>();
   private readonly writeKinds = new Map<string, AnyWriteKind>();
@@ -68,6 +70,7 @@ export class SyncEngine {
     this.sender = new OutboxSender(services, this.outbox, item =>
       this.deliverItem(item),
     );
+    this.writeResults = new WriteResults(this.outbox);
     this.profile = this.addCollection<Profile | null>({
       name: 'me',
       owner: 'driver',
@@ -86,12 +89,19 @@ export class SyncEngine {
     this.sessions.onCrewChange(() => void this.applyCrew());
   }
 
+  /** A collection that is added after start-up reads its cache with `setDrivers`. */
   addCollection<Data>(
     definition: CollectionDefinition<Data>,
   ): Collection<Data> {
     const collection = new Collection(definition, this);
     this.collections.add(collection);
     return collection;
+  }
+
+  /** Stops fetching a collection and deletes its caches. */
+  removeCollection(collection: AnyCollection): Promise<void> {
+    this.collections.delete(collection);
+    return collection.setDrivers([]);
   }
 
   addWriteKind<Payload>(

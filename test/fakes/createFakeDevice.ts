@@ -11,6 +11,7 @@ import { FakeLinks } from './FakeLinks';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
+import { FakePrinter } from './FakePrinter';
 import { FakeSpeaker } from './FakeSpeaker';
 import { FakeStorage } from './FakeStorage';
 import { FakeUploadStorage } from './FakeUploadStorage';
@@ -54,6 +55,7 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     keepAwake,
     location,
     permissions: new FakePermissions(),
+    printer: new FakePrinter(),
     links: new FakeLinks(),
     MapView: createFakeView('map-view'),
     DateTimePicker: createFakeView('date-time-picker'),

@@ -7,6 +7,7 @@ import { registerHealthEndpoint } from './health';
 import { registerProofEndpoints } from './proof';
 import { registerMessageEndpoints } from './messages';
 import { registerRouteEndpoints } from './routes';
+import { registerUnitEndpoints } from './units';
 import { registerWorkingTimeEndpoints } from './workingTime';
 
 export async function registerEndpoints(
@@ -22,6 +23,7 @@ export async function registerEndpoints(
     registerFuelEndpoints(driverScope, database);
     registerMessageEndpoints(driverScope, database);
     registerRouteEndpoints(driverScope, database);
+    registerUnitEndpoints(driverScope, database);
     registerWorkingTimeEndpoints(driverScope, database);
     registerProofEndpoints(driverScope, database);
     done();

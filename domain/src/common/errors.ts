@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   another_route_active: 409,
   invalid_stop_transition: 409,
   trip_sheet_accepted: 409,
+  unit_attached_elsewhere: 409,
   payload_too_large: 413,
   odometer_too_low: 422,
   odometer_too_high: 422,

@@ -6,9 +6,11 @@ import { startDrivingWarnings } from './startDrivingWarnings';
 import { startMessageAlerts } from './startMessageAlerts';
 import { startRouteAlerts } from './startRouteAlerts';
 import { startSignOutCleanup } from './startSignOutCleanup';
+import { startUnitAlerts } from './startUnitAlerts';
 
 /** Everything that is announced has its source here. A source watches stores and calls `stores.announcer`. */
 const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [
+  startUnitAlerts,
   startMessageAlerts,
   startRouteAlerts,
   startDirectiveAlerts,

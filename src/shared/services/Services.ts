@@ -14,6 +14,7 @@ import type {
 } from './device';
 import type { FileCache, FilePickers, FileViewer, PdfViewProps } from './files';
 import type { DateTimePickerProps, MapViewProps } from './nativeViews';
+import type { PrinterPort } from './PrinterPort';
 import type { PushChannel } from './PushChannel';
 import type { UploadStorage } from './UploadStorage';
 
@@ -37,6 +38,7 @@ export interface Services {
   keepAwake: KeepAwake;
   location: LocationProvider;
   permissions: Permissions;
+  printer: PrinterPort;
   links: LinkOpener;
   /** Null when the build has no map token. */
   MapView: ComponentType<MapViewProps> | null;

@@ -39,7 +39,8 @@ export interface LocationProvider {
   getFix: (maximumAgeMs: number) => Promise<PositionFix | null>;
 }
 
-export type PermissionName = 'location' | 'camera' | 'notifications';
+export type PermissionName =
+  'location' | 'camera' | 'bluetooth' | 'notifications';
 
 /** `requestable` can show the system prompt; `blocked` changes only in the system settings. */
 export type PermissionStatus =

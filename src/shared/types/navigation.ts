@@ -31,6 +31,11 @@ export type ScreenParams = {
   CoDriverSignIn: undefined;
   Outbox: undefined;
   Settings: undefined;
+  Units: undefined;
+  Temperatures: { unitId: string };
+  /** `unitId` opens the temperature log instead of the handover. */
+  Print: { stopId?: string; unitId?: string } | undefined;
+  Printer: undefined;
 };
 
 /** A screen with its parameters, for code that cannot navigate by itself. */

@@ -22,16 +22,22 @@ export function useCollectionView<Data>(
 export function useCollection<Data>(
   collection: ReadableCollection<Data>,
 ): CollectionView<Data> & LoadStatus {
-  const view = useCollectionView(collection);
+  return { ...useCollectionView(collection), ...useRefresh(collection) };
+}
+
+/** Fetches `source` each time the screen opens, and when the driver asks. */
+export function useRefresh(source: {
+  fetchData: () => Promise<void>;
+}): Omit<LoadStatus, 'hasError'> {
   const isConnected = useIsConnected();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  useFocusEffect(useCallback(() => void collection.fetchData(), [collection]));
+  useFocusEffect(useCallback(() => void source.fetchData(), [source]));
 
   function refreshData(): void {
     setIsRefreshing(true);
-    void collection.fetchData().then(() => setIsRefreshing(false));
+    void source.fetchData().then(() => setIsRefreshing(false));
   }
 
-  return { ...view, isConnected, isRefreshing, refreshData };
+  return { isConnected, isRefreshing, refreshData };
 }

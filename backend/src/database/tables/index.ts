@@ -3,6 +3,7 @@ import type { FuelTables } from './fuel';
 import type { ProofTables } from './proof';
 import type { MessageTables } from './messages';
 import type { RouteTables } from './routes';
+import type { UnitTables } from './units';
 import type { WorkingTimeTables } from './workingTime';
 
 export type Tables = AccountTables &
@@ -10,4 +11,5 @@ export type Tables = AccountTables &
   MessageTables &
   ProofTables &
   RouteTables &
+  UnitTables &
   WorkingTimeTables;

@@ -40,6 +40,11 @@ export function HomeTiles(): ReactElement {
       onPress: () => navigation.navigate('TripSheets'),
     },
     {
+      icon: 'truck-trailer',
+      label: t('units.title'),
+      onPress: () => navigation.navigate('Units'),
+    },
+    {
       icon: 'file-document-outline',
       label: t('documents.title'),
       onPress: () => navigation.navigate('Documents'),

@@ -7,10 +7,13 @@ import { Row } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
 import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import { SPACING } from '../../../shared/theme';
+import { joinParts } from '../../../shared/utils/joinParts';
 import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
 import { CrewButton } from '../../auth/components/CrewButton';
 import { CrewExpiryBanner } from '../../auth/components/CrewExpiryBanner';
+import { PrinterButton } from '../../printing/components/PrinterButton';
 import { CurrentRouteSection } from '../../routes/components/CurrentRouteSection';
+import { useAttachedUnitNumbers } from '../../units/hooks/useAttachedUnitNumbers';
 import { HomeTiles } from '../components/HomeTiles';
 import { WorkingTimeSection } from '../components/WorkingTimeSection';
 
@@ -19,6 +22,7 @@ export function HomeScreen(): ReactElement {
   const isWide = useIsWideWindow();
   const driverName = useActiveDriver()?.name ?? '';
   const profile = useProfile();
+  const unitNumbers = useAttachedUnitNumbers();
 
   const routeSection =
     profile?.vehicle === null ? (
@@ -36,7 +40,11 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title={driverName}
-      subtitle={profile?.vehicle?.plate ?? profile?.company.name}
+      subtitle={joinParts([
+        profile?.vehicle?.plate ?? profile?.company.name,
+        ...unitNumbers,
+      ])}
+      actions={<PrinterButton />}
       leading={<CrewButton driverName={driverName} />}
       isFullWidth={isWide}
     >

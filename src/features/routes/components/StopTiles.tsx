@@ -1,12 +1,15 @@
 import type { Stop } from '@kilopost/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { TileGrid, type Tile } from '../../../shared/components/TileGrid';
+import type { AppNavigation } from '../../../shared/types/navigation';
 import { useProofNavigation } from '../hooks/useProofNavigation';
 
 export function StopTiles({ stop }: { stop: Stop }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
   const collectProof = useProofNavigation(stop);
   const tiles: Tile[] = [
     {
@@ -26,6 +29,11 @@ export function StopTiles({ stop }: { stop: Stop }): ReactElement {
       label: t('signatures.title'),
       count: stop.signatures.length,
       onPress: () => collectProof('signature'),
+    },
+    {
+      icon: 'printer-outline',
+      label: t('printing.printHandover'),
+      onPress: () => navigation.navigate('Print', { stopId: stop.id }),
     },
   ];
   return (

@@ -1,59 +1,27 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
-  ChoiceSheet,
-  type Choice,
-} from '../../../shared/components/ChoiceSheet';
-import { Disc } from '../../../shared/components/Disc';
-import { Row } from '../../../shared/components/Row';
+  ChoiceRow,
+  type ChoiceRowProps,
+} from '../../../shared/components/ChoiceRow';
 import { useSave } from '../../../shared/hooks/useSave';
-import type { IconName } from '../../../shared/types/icons';
 
-interface ChoiceSettingRowProps<Value extends string> {
-  icon: IconName;
-  title: string;
-  choices: Choice<Value>[];
-  value: Value | null;
-  /** The detail while `value` is null. */
-  placeholder?: string;
+interface ChoiceSettingRowProps<Value extends string> extends Omit<
+  ChoiceRowProps<Value>,
+  'onSelect'
+> {
   saveValue: (value: Value) => Promise<void>;
 }
 
-/** A setting that shows its current choice and opens a sheet of the others. */
+/** A `ChoiceRow` that stores the choice. */
 export function ChoiceSettingRow<Value extends string>({
-  icon,
-  title,
-  choices,
-  value,
-  placeholder,
   saveValue,
+  ...rowProps
 }: ChoiceSettingRowProps<Value>): ReactElement {
   const { runSave } = useSave();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectValue(newValue: Value): void {
-    setIsSheetOpen(false);
-    runSave(() => saveValue(newValue));
-  }
-
   return (
-    <>
-      <Row
-        leading={<Disc icon={icon} />}
-        title={title}
-        detail={
-          choices.find(choice => choice.value === value)?.title ?? placeholder
-        }
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <ChoiceSheet
-          title={title}
-          choices={choices}
-          selectedValue={value}
-          onSelect={selectValue}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceRow
+      {...rowProps}
+      onSelect={value => runSave(() => saveValue(value))}
+    />
   );
 }

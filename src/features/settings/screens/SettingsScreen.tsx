@@ -7,6 +7,7 @@ import { AlertProblemsSection } from '../../alerts/components/AlertProblemsSecti
 import { VoiceAlertsRow } from '../../alerts/components/VoiceAlertsRow';
 import { CrewSection } from '../../auth/components/CrewSection';
 import { SignOutButton } from '../../auth/components/SignOutButton';
+import { PrinterRow } from '../../printing/components/PrinterRow';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { LocationRow } from '../components/LocationRow';
 import { NavigationAppRow } from '../components/NavigationAppRow';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <NavigationAppRow />
         <VoiceAlertsRow />
+        <PrinterRow />
         <LocationRow />
         <AppearanceRow />
       </RowGroup>

@@ -6,6 +6,7 @@ export const errors = {
   another_route_active: 'Another route is already active.',
   invalid_stop_transition: 'Someone else changed this stop in the meantime.',
   trip_sheet_accepted: 'Dispatch has already accepted this trip sheet.',
+  unit_attached_elsewhere: 'Unit is attached to another vehicle',
   payload_too_large: 'The file is larger than 20 MB.',
   odometer_too_low: 'The odometer reading is lower than at the refuel before.',
   odometer_too_high: 'The odometer reading is higher than at the refuel after.',

@@ -13,6 +13,9 @@ import { messages } from './messages';
 import { navigationApps } from './navigationApps';
 import { numberErrors } from './numberErrors';
 import { outbox } from './outbox';
+import { paper } from './paper';
+import { printer } from './printer';
+import { printing } from './printing';
 import { proof } from './proof';
 import { routes } from './routes';
 import { scans } from './scans';
@@ -20,7 +23,9 @@ import { settings } from './settings';
 import { signatures } from './signatures';
 import { stops } from './stops';
 import { tachograph } from './tachograph';
+import { temperatures } from './temperatures';
 import { tripSheets } from './tripSheets';
+import { units } from './units';
 import { workingState } from './workingState';
 
 export const en = {
@@ -39,6 +44,9 @@ export const en = {
   navigationApps,
   numberErrors,
   outbox,
+  paper,
+  printer,
+  printing,
   proof,
   routes,
   scans,
@@ -46,6 +54,8 @@ export const en = {
   signatures,
   stops,
   tachograph,
+  temperatures,
   tripSheets,
+  units,
   workingState,
 };
