@@ -49,7 +49,6 @@ const STATIONS: FuelDirectiveItem[] = [
 
 const CZECH_REFUEL = {
   station: 'Truck Centrum Rozvadov',
-  litres: '520.4',
   price_per_litre: '34.90',
   currency: 'CZK',
   full_tank: true,
@@ -57,7 +56,6 @@ const CZECH_REFUEL = {
 const GERMAN_REFUEL = {
   station: 'Autohof Oberpfalz',
   litres: '300',
-  price_per_litre: '1.609',
   currency: 'EUR',
   full_tank: false,
 };
@@ -99,8 +97,11 @@ export async function seedFuel(
       ({ stationName }) => stationName !== 'Tankpark Hohenlohe',
     ),
   });
+  // The remainders vary litres, prices, times and distances.
   const rows = Array.from({ length: REFUEL_COUNT }, (_, index) => ({
-    ...(index % 2 === 0 ? CZECH_REFUEL : GERMAN_REFUEL),
+    ...(index % 2 === 0
+      ? { ...CZECH_REFUEL, litres: `${520 + (index % 5) * 7}.${index % 9}` }
+      : { ...GERMAN_REFUEL, price_per_litre: `1.6${index % 7}9` }),
     ...(index === 1 && FORBIDDEN_REFUEL),
     vehicle_id: vehicleId,
     driver_id: driverId,
@@ -108,7 +109,6 @@ export async function seedFuel(
       -1 - index * REFUEL_INTERVAL_DAYS,
       `${10 + (index % 7)}:25`,
     ),
-    // The remainder varies the distances, and so the consumption.
     odometer:
       LATEST_ODOMETER_KM - index * REFUEL_INTERVAL_KM + (index % 7) * 23,
   }));

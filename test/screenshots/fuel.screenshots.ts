@@ -90,9 +90,13 @@ test('unsent refuels', async ({ backend, fleet, page, phone }) => {
   );
   await phone.setSwitch('airplaneMode', false);
   await expect(phone.getText('Not accepted')).toBeVisible();
+  // The restart removes the toast.
+  await phone.restartApp();
   await phone.pressControl(/needs your attention/);
   await saveScreenshot(phone, 'fuel/waiting-to-send');
   await phone.pressControl('Back');
+  await phone.pressControl('Fuel');
+  await phone.pressControl('Log', 'tab');
   await saveScreenshot(phone, 'fuel/log-rejected');
   await phone.pressControl(/Not accepted$/);
   await saveScreenshot(phone, 'fuel/record-rejected');

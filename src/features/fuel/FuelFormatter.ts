@@ -42,6 +42,13 @@ export class FuelFormatter {
     return this.t('fuel.consumption', { litres });
   }
 
+  /** "660.00" */
+  formatAmount(amount: string): string {
+    return this.formatter.formatNumber(Number(amount), {
+      minimumFractionDigits: 2,
+    });
+  }
+
   /** "€660.00" */
   formatMoney({ amount, currency }: Money): string {
     return this.formatter.formatNumber(Number(amount), {

@@ -6,12 +6,11 @@ import {
   parsePrice,
   stationNameSchema,
   type FuelRecord,
-  type ParseResult,
 } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import { translateNumberError } from '../../i18n/translateNumberError';
+import { createNumberSchema } from '../../i18n/createNumberSchema';
 import type { TemporaryFile } from '../../shared/services/files';
 import type { FuelFormatter } from './FuelFormatter';
 
@@ -42,20 +41,6 @@ interface SchemaContext {
   records: FuelRecord[];
   /** Passed in, so that the odometer is checked even while other fields are invalid. */
   refuel: Pick<FuelRecord, 'id' | 'at'>;
-}
-
-function createNumberSchema<Value>(
-  t: TFunction,
-  parseText: (text: string) => ParseResult<Value>,
-): z.ZodType<Value, string> {
-  return z.string().transform((text, context) => {
-    const result = parseText(text);
-    if ('errorCode' in result) {
-      context.addIssue(translateNumberError(t, result.errorCode, text));
-      return z.NEVER;
-    }
-    return result.value;
-  });
 }
 
 export function createRefuelFormSchema({

@@ -53,7 +53,9 @@ export function createFuelStore(sync: SyncEngine): FuelStore {
   );
 
   function selectWrites(items: OutboxItem[]): FuelWrite[] {
-    return items.flatMap(item => recordWrite.parseItem(item) ?? []);
+    return items
+      .filter(({ kind }) => kind === recordWrite.kind)
+      .flatMap(item => recordWrite.parseItem(item) ?? []);
   }
 
   function listUnsentWrites(recordId: string): FuelWrite[] {

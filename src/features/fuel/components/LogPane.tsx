@@ -8,6 +8,7 @@ import {
   LoadPlaceholder,
   type LoadStatus,
 } from '../../../shared/components/LoadState';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { useStores } from '../../../store/hooks/useStores';
 import type { LogEntry } from '../buildLogEntries';
 import { useFuelLog } from '../hooks/useFuelLog';
@@ -24,6 +25,9 @@ export function LogPane({
   const { t } = useTranslation();
   const { history } = useStores().fuel;
   const entries = useFuelLog(status.isLoaded);
+  const hasRejectedRecords = entries.some(
+    entry => entry.type === 'record' && entry.status === 'rejected',
+  );
 
   function loadOlderMonths(): void {
     if (status.isLoaded && status.isConnected) {
@@ -52,6 +56,14 @@ export function LogPane({
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.type}
       renderItem={renderEntry}
+      ListHeaderComponent={
+        hasRejectedRecords ? (
+          <>
+            <SectionLabel text={t('outbox.needsAttention')} />
+            <ListGap />
+          </>
+        ) : null
+      }
       ListFooterComponent={
         <>
           {status.isLoaded && <OlderMonthsFooter />}

@@ -44,8 +44,8 @@ export function MonthCard({ month }: { month: MonthEntry }): ReactElement {
       </View>
       <FigureRow
         figures={totals.costs.map(cost => ({
-          label: cost.currency,
-          value: formatter.formatMoney(cost),
+          label: t('fuel.log.cost', { currency: cost.currency }),
+          value: formatter.formatAmount(cost.amount),
         }))}
       />
     </Card>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     marginTop: SPACING.xs,
   },
 });

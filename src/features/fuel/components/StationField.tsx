@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { ChoiceSheet } from '../../../shared/components/ChoiceSheet';
 import { FormTextField } from '../../../shared/components/FormTextField';
+import { Icon } from '../../../shared/components/Icon';
 import { Pill } from '../../../shared/components/Pill';
 import { SPACING } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/joinParts';
@@ -120,8 +121,21 @@ export function StationField({
           style={styles.pillStrip}
           contentContainerStyle={styles.pills}
         >
-          {matches.slice(0, MAX_PILL_COUNT).map(({ name }) => (
-            <Pill key={name} label={name} onPress={() => selectStation(name)} />
+          {matches.slice(0, MAX_PILL_COUNT).map(({ name, item }) => (
+            <Pill
+              key={name}
+              label={name}
+              leading={
+                item && (
+                  <Icon
+                    name={RULE_APPEARANCES[item.rule].icon}
+                    color={RULE_APPEARANCES[item.rule].tone}
+                    size={20}
+                  />
+                )
+              }
+              onPress={() => selectStation(name)}
+            />
           ))}
         </ScrollView>
       )}

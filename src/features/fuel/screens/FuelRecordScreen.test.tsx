@@ -58,6 +58,22 @@ describe('correcting a sent refuel', () => {
     ]);
   });
 
+  it('sends a corrected reading before the refuel that depends on it', async () => {
+    const { backend, setConnected } = await openRecord(
+      buildFuelRecord({ odometer: 1_007_000, station: 'Esso' }),
+    );
+    await setConnected(false);
+    await correctRefuel('Odometer', '100700');
+    await pressControl('Back');
+    await submitRefuel({ Odometer: '101400' });
+    await pressControl(/^Esso/);
+    await correctRefuel('Litres', '250');
+
+    await setConnected(true);
+
+    expect(backend.tables.fuelRecords).toHaveLength(2);
+  });
+
   it('keeps the position of the refuel', async () => {
     const { backend } = await openRecord(buildFuelRecord({ lat: 49, lon: 12 }));
 
@@ -187,4 +203,16 @@ it('sends a failed refuel on Try again', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('Sent to dispatch')).toBeOnTheScreen();
+});
+
+it('loads the receipt on Retry after a failed download', async () => {
+  const { backend, device } = await openRecord(
+    buildFuelRecord({ receiptKey: 'receipt' }),
+  );
+  backend.tables.files.receipt = new File(['photo'], 'photo.jpg');
+
+  await pressControl('Retry');
+  await pressControl(/^Open in/);
+
+  expect(device.fileViewer.openedContents).toEqual(['photo']);
 });

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { useNow } from '../../../store/hooks/useNow';
 import { useActiveDriver } from '../../../store/hooks/useProfile';
 import { DiscardItemSheet } from '../../outbox/components/DiscardItemSheet';
-import { ReceiptRow } from '../components/ReceiptRow';
+import { Receipt } from '../components/Receipt';
 import { RecordSummaryCard } from '../components/RecordSummaryCard';
 import { WriteProblemBanner } from '../components/WriteProblemBanner';
 import { useFuelRecord } from '../hooks/useFuelRecords';
@@ -61,7 +61,7 @@ export function FuelRecordScreen({
     >
       {write && <WriteProblemBanner write={write} />}
       <RecordSummaryCard record={record} status={write?.status ?? 'sent'} />
-      <ReceiptRow receipt={receipt} />
+      <Receipt receipt={receipt} />
       {!isOwnRecord && (
         <Banner
           tone="accent"

@@ -130,7 +130,7 @@ describe('the log tab', () => {
     expect(screen.getByText('No refuels yet')).toBeOnTheScreen();
   });
 
-  it.each(['550 L', '€880.00', '27.5 L/100 km'])(
+  it.each(['550 L', '880.00', '27.5 L/100 km'])(
     'shows the month figure %s',
     async text => {
       await openLog([

@@ -52,6 +52,7 @@ export const fuel = {
     tab: 'Log',
     refuelCount_one: '1 refuel',
     refuelCount_other: '{{count, number}} refuels',
+    cost: 'Cost in {{currency}}',
     full: 'Full',
     incompleteMonth: 'Totals appear once this month has loaded.',
     showOlder: 'Show older months',
