@@ -96,6 +96,30 @@ describe('totals', () => {
     expect((await getSheet()).work_min).toBe(40);
   });
 
+  it('catch up when the console reopens an accepted sheet', async () => {
+    await logDrive();
+    await acceptSheet();
+    await postEntry(MANUAL_REST);
+    await runDriverSql(
+      "update trip_sheets set status = 'draft' where driver_id = $1",
+    );
+    await waitUntilRefreshed();
+    expect(await getSheet()).toMatchObject({
+      driving_min: 60,
+      changed_after_acceptance: false,
+    });
+  });
+
+  it('follow a change of the company’s time zone', async () => {
+    await logDrive();
+    await backend.runSql(
+      "update companies set time_zone = 'Europe/Helsinki' where id = $1",
+      [backend.fleet.companyId],
+    );
+    await waitUntilRefreshed();
+    expect((await getSheet()).rest_min).toBe(810);
+  });
+
   it('return to zero when the console deletes the entries', async () => {
     await logDrive();
     await runDriverSql('delete from state_entries where driver_id = $1');

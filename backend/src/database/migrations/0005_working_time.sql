@@ -82,6 +82,30 @@ begin
   return null;
 end $$;
 
+create function reopen_trip_sheet() returns trigger language plpgsql as $$
+begin
+  new.changed_after_acceptance := false;
+  perform request_trip_sheet_refresh(new.driver_id, timezone(time_zone, new.day::timestamp), now())
+  from drivers join companies on companies.id = company_id
+  where drivers.id = new.driver_id;
+  return new;
+end $$;
+
+create trigger reopen_sheet before update of status on trip_sheets
+for each row when (old.status = 'accepted' and new.status <> 'accepted')
+execute function reopen_trip_sheet();
+
+-- Devices cut the days of their cached log in the new zone at once, so the sheets must follow.
+create function apply_time_zone_to_sheets() returns trigger language plpgsql as $$
+begin
+  perform request_trip_sheet_refresh(id, now() - interval '29 days', now())
+  from drivers where company_id = new.id;
+  return null;
+end $$;
+
+create trigger apply_time_zone after update of time_zone on companies
+for each row when (old.time_zone <> new.time_zone) execute function apply_time_zone_to_sheets();
+
 create trigger set_company before insert on state_entries
 for each row execute function set_company_from_driver();
 
