@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@kilopost/domain';
 import { seedSampleData } from '../../dev/seed/seedSampleData';
 import { TEST_CO_DRIVER, TEST_PASSWORD } from '../../dev/testLogins';
 import { buildTachoActivities } from '../builders/workingTime';
@@ -69,6 +70,9 @@ test('trip sheet days and the activity record', async ({
   await phone.setSwitch('airplaneMode', true);
   await phone.pressControl('Send to dispatch');
   await saveScreenshot(phone, 'trip-sheets/day-queued');
+  await phone.restartApp();
+  await phone.pressControl(/waiting to send/);
+  await saveScreenshot(phone, 'trip-sheets/outbox');
   await phone.setSwitch('airplaneMode', false);
   await phone.restartApp();
 
@@ -121,6 +125,40 @@ test('limits reached on incomplete data', async ({ backend, fleet, phone }) => {
   await phone.signIn();
   await saveScreenshotInAllSizes(phone, 'working-state/home-at-limit');
   await saveEachScreen(phone, 'at-limit');
+});
+
+test('a long note, no tachograph feed and a rejected sheet', async ({
+  backend,
+  fleet,
+  page,
+  phone,
+}) => {
+  await backend.runSql(
+    `insert into state_entries (driver_id, state, start_at, end_at, manual, note) values
+       ($1, 'availability', now() - interval '12 hours', null, false, null),
+       ($1, 'availability', now() - interval '20 minutes', now() - interval '1 minute', true, $2)`,
+    [
+      fleet.driverId,
+      'Waited at gate 14 until the warehouse found the customs papers for the second half of the load. '.repeat(
+        2,
+      ),
+    ],
+  );
+  await page.route('**/api/trip-sheets/*', route =>
+    route.fulfill({
+      status: 400,
+      headers: { [SERVER_TIME_HEADER]: new Date().toISOString() },
+      json: { code: 'invalid_request', message: 'body.odoEnd: Invalid input' },
+    }),
+  );
+  await phone.signIn();
+  await saveScreenshotInAllSizes(phone, 'working-state/home-long');
+  await saveEachScreen(phone, 'taps-only');
+  await phone.pressControl('Trip sheets');
+  await phone.pressControl(/^Today,/);
+  await phone.pressControl('Send to dispatch');
+  await phone.getControl('Details').waitFor();
+  await saveScreenshot(phone, 'trip-sheets/day-rejected');
 });
 
 test('crew', async ({ backend, fleet, phone }) => {

@@ -250,6 +250,16 @@ describe('daily limits', () => {
   });
 });
 
+describe('permitted driving', () => {
+  it.each([
+    ['the break', [['driving', 200]], 70],
+    ['the six-hour working break', [['other_work', 300]], 60],
+    ['the daily rest deadline', [['availability', 12 * HOUR + 40]], 20],
+  ])('ends at %s when that comes first', (_name, steps, expectedMin) => {
+    expect(calculateAfter(steps).permittedDrivingMin).toBe(expectedMin);
+  });
+});
+
 describe('weekly rest', () => {
   const REDUCED_WEEKEND = [...SIX_SHIFTS, ['rest', 36 * HOUR], ['driving', 60]];
 

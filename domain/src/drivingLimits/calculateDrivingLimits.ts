@@ -9,6 +9,7 @@ import {
   MAX_WEEKLY_DRIVING_MS,
 } from './legalLimits';
 import { parseActivities, type Activity } from './parseActivities';
+import { getPermittedDrivingMs } from './permittedDriving';
 import { buildTimeline } from './timeline';
 import { getWeekStartMs, WEEK_MS } from './weeks';
 
@@ -21,6 +22,7 @@ export interface DrivingLimitsInput {
 
 /** Whole minutes and ISO times. The rule files define each figure. */
 export interface DrivingLimits {
+  permittedDrivingMin: number;
   continuousDrivingMin: number;
   timeUntilBreakMin: number;
   /** The length that the running break needs, or else the next one. */
@@ -64,17 +66,19 @@ export function calculateDrivingLimits({
   return summariseRuleStates(evaluateRules(timeline, multiManning));
 }
 
-export function summariseRuleStates({
-  timeline,
-  breaks,
-  dailyDriving,
-  dailyRest,
-  weeklyDriving,
-  weeklyRest,
-  work,
-}: RuleStates): DrivingLimits {
+export function summariseRuleStates(rules: RuleStates): DrivingLimits {
+  const {
+    timeline,
+    breaks,
+    dailyDriving,
+    dailyRest,
+    weeklyDriving,
+    weeklyRest,
+    work,
+  } = rules;
   const { periods, gaps, nowMs } = timeline;
   return {
+    permittedDrivingMin: Math.ceil(getPermittedDrivingMs(rules) / MINUTE_MS),
     continuousDrivingMin: floorToMinutes(breaks.drivingMs),
     timeUntilBreakMin: getRemainingMin(
       MAX_CONTINUOUS_DRIVING_MS,

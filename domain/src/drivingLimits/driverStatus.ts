@@ -18,7 +18,7 @@ import { buildTimeline } from './timeline';
 /** Three missed polls. */
 const MAX_FRESH_TACHO_AGE_MS = 15 * MINUTE_MS;
 
-interface DriverStatusInput {
+export interface DriverStatusInput {
   entries: StateEntry[];
   tachoActivities: TachoActivity[];
   now: string;

@@ -1,7 +1,10 @@
-import { buildStateEntry, buildTaps } from '../../../test/builders/workingTime';
+import {
+  buildStateEntry,
+  buildTaps,
+  buildTripSheet,
+} from '../../../test/builders/workingTime';
 import {
   buildLiveTripSheets,
-  createEmptyTripSheet,
   findLastKnownOdometer,
   findTripDistanceProblem,
 } from './tripSheets';
@@ -9,16 +12,12 @@ import {
 const now = '2027-01-08T12:00:00.000Z';
 const timeZone = 'Europe/Prague';
 
-function buildSheet(day, fields) {
-  return { ...createEmptyTripSheet(day), ...fields };
-}
-
 describe('buildLiveTripSheets', () => {
   it.each([
     ['sent', 90],
     ['accepted', 30],
   ])('shows a %s sheet with %i driving minutes', (status, expectedMin) => {
-    const sheets = [buildSheet('2027-01-08', { status, drivingMin: 30 })];
+    const sheets = [buildTripSheet('2027-01-08', { status, drivingMin: 30 })];
     const entries = buildTaps(now, [['driving', 90]]);
     expect(
       buildLiveTripSheets(sheets, { entries, now, timeZone }),
@@ -26,7 +25,10 @@ describe('buildLiveTripSheets', () => {
   });
 
   it('keeps the stored totals of a day that the log covers only in part', () => {
-    const sheet = buildSheet('2026-12-11', { drivingMin: 30, restMin: 1_410 });
+    const sheet = buildTripSheet('2026-12-11', {
+      drivingMin: 30,
+      restMin: 1_410,
+    });
     const entries = [
       buildStateEntry({ state: 'rest', start: '2026-12-10T23:30:00.000Z' }),
     ];
@@ -38,7 +40,7 @@ describe('buildLiveTripSheets', () => {
 
 describe('findLastKnownOdometer', () => {
   const sheets = [
-    buildSheet('2027-01-06', { odoStart: 100_000, odoEnd: 100_600 }),
+    buildTripSheet('2027-01-06', { odoStart: 100_000, odoEnd: 100_600 }),
   ];
 
   it.each([

@@ -1,5 +1,4 @@
 import {
-  calculateDriverStatus,
   DRIVING_WARNING_KINDS,
   getDrivingWarningState,
   MINUTE_MS,
@@ -18,7 +17,7 @@ const REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 /** Speaks each of the active driver's warnings once, and schedules them for when the app is suspended. */
 export function startDrivingWarnings({
   announcer,
-  crew,
+  driverStatus,
   i18n,
   sync,
   workingTime,
@@ -53,16 +52,9 @@ export function startDrivingWarnings({
   }
 
   function evaluateWarnings({ canAnnounce }: { canAnnounce: boolean }): void {
-    const entries = stateLog.getView();
-    const tachoActivities = tachoLog.getView();
-    const status = calculateDriverStatus({
-      entries: entries.data,
-      tachoActivities: tachoActivities.data,
-      now: sync.clock.getNow(),
-      crewSince: crew.getCrewSince(),
-    });
+    const status = driverStatus.calculateStatus();
     const { nowMs } = status.rules.timeline;
-    const isLoaded = entries.isLoaded && tachoActivities.isLoaded;
+    const isLoaded = stateLog.getView().isLoaded && tachoLog.getView().isLoaded;
     let nextCheckMs = nowMs + MINUTE_MS;
     let needsRefresh = false;
 

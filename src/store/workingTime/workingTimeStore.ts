@@ -8,7 +8,6 @@ import {
   type StateEntry,
   type TachoActivity,
   type TripSheet,
-  type TripSheetUpdate,
   type WorkingState,
 } from '@kilopost/domain';
 import { z } from 'zod';
@@ -23,6 +22,7 @@ import {
   stateChangeWrite,
   tripSheetWrite,
   type ActivityRecord,
+  type TripSheetChange,
 } from './workingTimeWrites';
 
 const TRIP_SHEET_PAGE_SIZE = 31;
@@ -39,7 +39,7 @@ export interface WorkingTimeStore {
     author?: { driverId: string },
   ) => Promise<string>;
   addActivityRecord: (record: ActivityRecord) => Promise<string>;
-  saveTripSheet: (day: string, update: TripSheetUpdate) => Promise<string>;
+  saveTripSheet: (change: TripSheetChange) => Promise<string>;
   /** Returns the day of the sheet that `item` sends to dispatch, if it sends one. */
   findSentDay: (item: OutboxItem) => string | undefined;
   /** Extends `tripSheets` by one page, until the app restarts. */
@@ -103,7 +103,7 @@ export function createWorkingTimeStore(
         author,
       ),
     addActivityRecord: record => activityRecord.enqueueWrite(record),
-    saveTripSheet: (day, update) => tripSheet.enqueueWrite({ day, update }),
+    saveTripSheet: change => tripSheet.enqueueWrite(change),
 
     findSentDay(item) {
       const payload = tripSheet.parseItem(item)?.payload;

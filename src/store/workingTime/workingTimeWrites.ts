@@ -56,9 +56,17 @@ export const activityRecordWrite = defineWrite({
   }),
 });
 
+const tripSheetChangeSchema = z.object({
+  day: z.iso.date(),
+  /** The day as the driver reads it. */
+  dayName: z.string(),
+  update: tripSheetUpdateSchema,
+});
+export type TripSheetChange = z.infer<typeof tripSheetChangeSchema>;
+
 export const tripSheetWrite = defineWrite({
   kind: 'tripSheet',
-  schema: z.object({ day: z.iso.date(), update: tripSheetUpdateSchema }),
+  schema: tripSheetChangeSchema,
   getOrderingKey,
   buildRequest: ({ payload }) => ({
     method: 'PUT',
@@ -68,9 +76,7 @@ export const tripSheetWrite = defineWrite({
   getSummary: ({ payload }, t) => ({
     icon: 'clipboard-text-clock-outline',
     title: t('tripSheets.sheet'),
-    detail: t('tripSheets.sheetDay', {
-      day: new Date(payload.day),
-      formatParams: { day: { dateStyle: 'medium', timeZone: 'UTC' } },
-    }),
+    detail: payload.dayName,
+    target: { name: 'TripSheet', params: { day: payload.day } },
   }),
 });

@@ -58,20 +58,17 @@ export function WorkingStateCard({
           icon={period ? STATE_ICONS[period.activity] : 'timer-outline'}
           tone={tone}
         />
-        <View style={styles.texts}>
-          <AppText
-            variant="title"
-            color={tone}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {detail}
-          </AppText>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <AppText variant="title" color={tone}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          </View>
+          {period && <RunningTime startMs={period.startMs} />}
         </View>
-        {period && <RunningTime startMs={period.startMs} />}
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       <Touchable
@@ -100,5 +97,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  texts: { flex: 1, paddingLeft: SPACING.sm },
+  // A long state name moves the running time to a second line.
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+    paddingLeft: SPACING.sm,
+  },
+  texts: { flexShrink: 1 },
 });

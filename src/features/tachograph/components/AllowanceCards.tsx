@@ -1,4 +1,5 @@
 import {
+  getLimitLevel,
   MAX_CONTINUOUS_WORK_MS,
   MAX_DAILY_DRIVING_MS,
   MAX_EXTENDED_DAILY_DRIVING_MS,
@@ -67,6 +68,11 @@ export function AllowanceCards({
       </Card>
       <Card>
         <SectionLabel text={t('tachograph.rest.title')} />
+        <AllowanceRow
+          label={t('tachograph.rest.permittedDriving')}
+          value={formatter.formatDuration(limits.permittedDrivingMin)}
+          level={getLimitLevel('break', limits.permittedDrivingMin)}
+        />
         <AllowanceRow
           label={t('tachograph.rest.nextBreak')}
           value={formatter.formatDuration(limits.requiredBreakMin)}

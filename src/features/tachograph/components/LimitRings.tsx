@@ -20,7 +20,7 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { SPACING, useTheme } from '../../../shared/theme';
 import { LIMIT_TONES } from '../../workingState/limitTones';
 
-const DIAMETER = 94;
+const DIAMETER = 90;
 const STROKE_WIDTH = 8;
 const RING_RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;

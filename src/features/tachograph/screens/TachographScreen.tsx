@@ -47,6 +47,23 @@ export function TachographScreen(): ReactElement {
     return <Screen title={t('tachograph.title')}>{placeholder}</Screen>;
   }
 
+  const footnotes = (
+    <>
+      {status.rules.multiManning && (
+        <Footnote
+          icon="account-multiple-outline"
+          text={t('tachograph.crewRules')}
+        />
+      )}
+      {source ? (
+        <Footnote
+          icon="gauge"
+          text={t('tachograph.sources.name', { source })}
+        />
+      ) : null}
+      <Footnote icon="information-outline" text={t('tachograph.advisory')} />
+    </>
+  );
   return (
     <Screen
       title={t('tachograph.title')}
@@ -66,23 +83,12 @@ export function TachographScreen(): ReactElement {
               <Card>{placeholder}</Card>
             )}
             <DataQualityBanners status={status} />
+            {isWide && footnotes}
           </>
         }
         secondary={<AllowanceCards limits={status.limits} />}
       />
-      {status.rules.multiManning && (
-        <Footnote
-          icon="account-multiple-outline"
-          text={t('tachograph.crewRules')}
-        />
-      )}
-      {source ? (
-        <Footnote
-          icon="gauge"
-          text={t('tachograph.sources.name', { source })}
-        />
-      ) : null}
-      <Footnote icon="information-outline" text={t('tachograph.advisory')} />
+      {!isWide && footnotes}
     </Screen>
   );
 }

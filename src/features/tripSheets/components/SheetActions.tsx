@@ -11,6 +11,7 @@ import type { OdometerForm } from '../hooks/useOdometerForm';
 
 interface SheetActionsProps {
   day: string;
+  dayName: string;
   form: OdometerForm;
   /** Offers to store the readings without sending the sheet. */
   canSaveDraft: boolean;
@@ -18,6 +19,7 @@ interface SheetActionsProps {
 
 export function SheetActions({
   day,
+  dayName,
   form,
   canSaveDraft,
 }: SheetActionsProps): ReactElement {
@@ -31,10 +33,11 @@ export function SheetActions({
     successText: string,
   ): void {
     void form.handleSubmit(readings => {
+      const update = { ...readings, status };
       Keyboard.dismiss();
-      runSave(() => saveTripSheet(day, { ...readings, status }), {
+      runSave(() => saveTripSheet({ day, dayName, update }), {
         successText,
-        onSaved: () => form.reset(form.getValues(), { keepDirtyValues: false }),
+        onSaved: () => form.reset(undefined, { keepDirtyValues: false }),
       });
     })();
   }

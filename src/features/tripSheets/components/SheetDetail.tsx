@@ -55,6 +55,9 @@ export function SheetDetail({
   const formatter = useFormatter(timeZone);
   const isWide = useIsWideWindow();
   const { day } = sheet;
+  const dayName = formatter.formatDay(
+    toIsoString(getDaySpan(day, timeZone).startMs),
+  );
   const status = useSheetStatus(sheet, getDayAt(now, timeZone));
   const isDraft = sheet.status === 'draft';
   const isAccepted = sheet.status === 'accepted';
@@ -71,9 +74,7 @@ export function SheetDetail({
 
   return (
     <Screen
-      title={formatter.formatDay(
-        toIsoString(getDaySpan(day, timeZone).startMs),
-      )}
+      title={dayName}
       subtitle={joinParts([
         status.text,
         distance !== null && t('tripSheets.distance', { distance }),
@@ -83,6 +84,7 @@ export function SheetDetail({
         (isDraft || hasChanges) && (
           <SheetActions
             day={day}
+            dayName={dayName}
             form={form}
             canSaveDraft={isDraft && (hasChanges || isStartPrefilled)}
           />

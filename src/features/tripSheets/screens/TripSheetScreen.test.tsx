@@ -54,6 +54,13 @@ it('saves the morning reading without sending', async () => {
   ]);
 });
 
+it('formats a reading once it is saved', async () => {
+  await openToday();
+  await fillField('Odometer start', '100000');
+  await pressControl('Save');
+  expect(screen.getByLabelText('Odometer start')).toHaveDisplayValue('100,000');
+});
+
 it('prefills the start from the last known reading', async () => {
   await openToday([buildTripSheet('2027-01-06', { odoEnd: 412_020 })]);
   expect(screen.getByLabelText('Odometer start')).toHaveDisplayValue('412,020');

@@ -1,4 +1,5 @@
 import {
+  joinPeriods,
   WORKING_STATES,
   type Period,
   type TimeSpan,
@@ -79,7 +80,7 @@ export function ChartLanes({
           stroke={colors.textSecondary}
         />
       )}
-      {periods.map(period => (
+      {joinPeriods(periods).map(period => (
         <Rect
           key={period.startMs}
           {...getBarBounds(period, daySpan)}

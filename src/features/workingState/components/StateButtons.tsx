@@ -6,7 +6,7 @@ import {
 } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { Icon } from '../../../shared/components/Icon';
@@ -19,10 +19,9 @@ import {
   useTheme,
 } from '../../../shared/theme';
 import { STATE_ICONS, STATE_TONES } from '../../../shared/theme/workingStates';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const STATE_ROWS = [WORKING_STATES.slice(0, 2), WORKING_STATES.slice(2)];
-/** In a lower window, full-size buttons would not all be visible without scrolling. */
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface StateButtonsProps {
   selectedState: WorkingState | undefined;
@@ -40,8 +39,7 @@ export function StateButtons({
   const styles = useStyles();
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const isCompact =
-    useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT || !totals;
+  const isCompact = useIsShortWindow() || !totals;
 
   function renderButton(state: WorkingState): ReactElement {
     const isSelected = state === selectedState;

@@ -1,7 +1,9 @@
-import { createEmptyTripSheet } from '@kilopost/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DRIVER_ID } from '../../../../dev/inMemoryBackend/accounts';
-import { addMinutes, buildTaps } from '../../../../test/builders/workingTime';
+import {
+  addMinutes,
+  buildTaps,
+  buildTripSheet,
+} from '../../../../test/builders/workingTime';
 import {
   fillField,
   pressControl,
@@ -80,13 +82,7 @@ it.each([
 
 it('warns that a sent sheet must be sent again', async () => {
   await openForm({
-    tripSheets: [
-      {
-        ...createEmptyTripSheet('2027-01-08'),
-        driverId: DRIVER_ID,
-        status: 'sent',
-      },
-    ],
+    tripSheets: [buildTripSheet('2027-01-08', { status: 'sent' })],
   });
   expect(screen.getByText(/Send it again after saving/)).toBeOnTheScreen();
 });

@@ -28,6 +28,7 @@ import { AddRecordButton } from '../components/AddRecordButton';
 import { CurrentStateCard } from '../components/CurrentStateCard';
 import { PeriodList } from '../components/PeriodList';
 import { StateButtons } from '../components/StateButtons';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useStatePeriods } from '../hooks/useStatePeriods';
 
 export function WorkingStateScreen(): ReactElement {
@@ -36,6 +37,7 @@ export function WorkingStateScreen(): ReactElement {
   const periods = useStatePeriods();
   const timeZone = useCompanyTimeZone();
   const isWide = useIsWideWindow();
+  const isCardBesideButtons = useIsShortWindow() && isWide;
   const driverName = useActiveDriver()?.name;
   const now = useNow();
 
@@ -68,7 +70,7 @@ export function WorkingStateScreen(): ReactElement {
       <SplitLayout
         primary={
           <>
-            {!isWide && card}
+            {!isCardBesideButtons && card}
             <StateChanger
               currentState={currentPeriod?.activity}
               totals={sumStateTotals(todayPeriods)}
@@ -77,7 +79,7 @@ export function WorkingStateScreen(): ReactElement {
         }
         secondary={
           <>
-            {isWide && card}
+            {isCardBesideButtons && card}
             <StaleDataBanner status={log} />
             <SectionLabel text={t('workingState.earlier.title')} />
             {isLoading && earlierPeriods.length === 0 ? (

@@ -7,7 +7,7 @@ export const tachograph = {
     'Your records do not cover all of last week, so you may have less time left than shown.',
   fraction: '{{part}} of {{total}}',
   sources: {
-    tachograph: 'Tachograph data to {{time}}',
+    tachograph: 'Tachograph as of {{time}}',
     states: 'From your working states',
     name: 'Source: {{source}}',
   },
@@ -52,7 +52,8 @@ export const tachograph = {
   },
   rest: {
     title: 'Breaks and rest',
-    nextBreak: 'Break needed',
+    permittedDriving: 'Next break or rest in',
+    nextBreak: 'Break must last',
     dailyDeadline: 'Start daily rest by',
     shortDeadline: 'Or a 9-hour rest by',
     reductions: 'Reduced rests left',

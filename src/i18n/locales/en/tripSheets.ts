@@ -1,7 +1,6 @@
 export const tripSheets = {
   title: 'Trip sheets',
   sheet: 'Trip sheet',
-  sheetDay: '{{day, datetime}}',
   distance: '{{distance, number}} km',
   distanceUnit: 'km',
   save: 'Save',
