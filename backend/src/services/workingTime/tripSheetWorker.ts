@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { SECOND_MS } from '@kilopost/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
@@ -16,6 +15,7 @@ export function attachTripSheetWorker(
   app: FastifyInstance,
   database: Database,
 ): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
   let runningPass: Promise<void> | undefined;
   let isStopped = false;
 
@@ -29,7 +29,7 @@ export function attachTripSheetWorker(
     }
   }
 
-  const timer = setInterval(() => {
+  function startPass(): void {
     runningPass ??= drainQueue()
       .catch(error =>
         app.log.warn(`Trip sheet refresh failed: ${String(error)}`),
@@ -37,9 +37,12 @@ export function attachTripSheetWorker(
       .finally(() => {
         runningPass = undefined;
       });
-  }, POLL_INTERVAL_MS);
-  // A server that fails to listen must still exit.
-  timer.unref();
+  }
+
+  app.addHook('onListen', done => {
+    timer = setInterval(startPass, POLL_INTERVAL_MS);
+    done();
+  });
 
   app.addHook('preClose', async () => {
     isStopped = true;
