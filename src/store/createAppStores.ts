@@ -21,6 +21,10 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { TemperaturesStore } from './units/TemperaturesStore';
 import { createUnitsStore, type UnitsStore } from './units/unitsStore';
 import {
+  createDriverStatusStore,
+  type DriverStatusStore,
+} from './workingTime/driverStatusStore';
+import {
   createWorkingTimeStore,
   type WorkingTimeStore,
 } from './workingTime/workingTimeStore';
@@ -33,6 +37,7 @@ export interface AppStores {
   announcer: Announcer;
   auth: AuthStore;
   crew: CrewStore;
+  driverStatus: DriverStatusStore;
   files: FilesStore;
   fuel: FuelStore;
   messages: MessagesStore;
@@ -57,13 +62,15 @@ export function createAppStores(services: Services): AppStores {
   const workingTime = createWorkingTimeStore(sync, position);
   const units = createUnitsStore(sync);
   const printerConnection = new PrinterConnection(sync);
+  const crew = createCrewStore(sync, workingTime);
   return {
     i18n,
     sync,
     startup: createStore(() => ({ status: 'loading' })),
     announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
-    crew: createCrewStore(sync, workingTime),
+    crew,
+    driverStatus: createDriverStatusStore(sync, workingTime, crew),
     files,
     fuel: createFuelStore(sync),
     messages: createMessagesStore(sync),
