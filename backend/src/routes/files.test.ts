@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm, utimes, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -9,6 +9,7 @@ import { createApiClient, logInDriver } from '../../../test/support/apiClient';
 import { createFileClient } from '../../../test/support/fileClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
 import { createApiKey } from '../admin/accounts';
+import { FileStorage } from '../services/files/FileStorage';
 
 const PART_HEAD =
   '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
@@ -152,6 +153,17 @@ describe('POST /files', () => {
     await mkdir(getStoragePath('incoming'));
     expect(status).toBe(500);
   });
+});
+
+it('removes only the old partial files at start-up', async () => {
+  await writeFile(getStoragePath('incoming', 'crashed'), '');
+  await utimes(getStoragePath('incoming', 'crashed'), 0, 0);
+  await writeFile(getStoragePath('incoming', 'running'), '');
+
+  await new FileStorage(getStoragePath()).prepareVolume();
+
+  expect(await listIncomingFiles()).toEqual(['running']);
+  await rm(getStoragePath('incoming', 'running'));
 });
 
 describe('GET /files/:key', () => {

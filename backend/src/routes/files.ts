@@ -19,7 +19,7 @@ export async function registerFileEndpoints(
   storageDirectory: string,
 ): Promise<void> {
   const storage = new FileStorage(storageDirectory);
-  await storage.createDirectories();
+  await storage.prepareVolume();
   await api.register(multipart);
 
   api.post('/files', async request => {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { createWriteStream, statSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { DAY_MS } from '@kilopost/domain';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
 
@@ -19,8 +20,19 @@ export interface IncomingFile {
 export class FileStorage {
   constructor(private readonly rootDirectory: string) {}
 
-  async createDirectories(): Promise<void> {
-    await mkdir(this.getPath(INCOMING_DIRECTORY_NAME), { recursive: true });
+  /** Creates the directories, and removes the partial files that a crash left over a day ago. */
+  async prepareVolume(): Promise<void> {
+    const directory = this.getPath(INCOMING_DIRECTORY_NAME);
+    await mkdir(directory, { recursive: true });
+    for (const storageKey of await readdir(directory)) {
+      // Another process may have committed the file meanwhile.
+      const stats = statSync(path.join(directory, storageKey), {
+        throwIfNoEntry: false,
+      });
+      if (stats && Date.now() - stats.mtimeMs > DAY_MS) {
+        await this.discardFile(storageKey);
+      }
+    }
   }
 
   /** Streams `content` to disk and flushes it. A failure leaves nothing behind. */
