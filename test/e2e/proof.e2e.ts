@@ -176,6 +176,30 @@ test('a photo captured offline survives a restart and reaches the console byte f
   expect(photo.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
 
+test('a message goes out while a photo keeps failing', async ({
+  backend,
+  fleet,
+  page,
+  phone,
+}) => {
+  await page.route('**/api/files', route => route.abort());
+  await phone.signIn();
+  await sendGalleryPhoto(phone, randomBytes(1_000));
+  await phone.pressControl('Back');
+
+  await phone.pressControl(/^Messages/);
+  await phone.fillField('Message', 'Unloaded');
+  await phone.pressControl('Send');
+
+  await expect
+    .poll(() =>
+      backend.runSql('select body from messages where vehicle_id = $1', [
+        fleet.vehicleId,
+      ]),
+    )
+    .toEqual([{ body: 'Unloaded' }]);
+});
+
 test('a file that the console attaches opens offline after a restart', async ({
   backend,
   fleet,

@@ -90,13 +90,22 @@ test.describe('with sample data', () => {
     async function sendPhoto(type: string) {
       await phone.pressControl('Capture document');
       await phone.pressControl('Take photo');
-      await phone.pressControl(type);
+      await phone.pressControl(/^Type of document/);
+      await phone.pressControl(type, 'radio');
       await phone.pressControl('Send');
       await waitForToastEnd(phone);
     }
     await phone.signIn();
     await phone.pressControl('Scan');
     await saveScreenshot(phone, 'proof/scan-recent');
+    await phone.pressControl('Type code');
+    await saveScreenshot(phone, 'proof/scan-typed');
+    await phone.pressControl('Go back');
+    await phone.pressControl('Back');
+    await phone.setSwitch('cameraBlocked', true);
+    await phone.pressControl('Scan');
+    await saveScreenshotInAllSizes(phone, 'proof/scan-blocked');
+    await phone.setSwitch('cameraBlocked', false);
     await phone.pressControl('Back');
     await phone.pressControl('Documents');
     await sendPhoto('Invoice');
@@ -142,4 +151,29 @@ test('camera problems', async ({ phone }) => {
   await phone.setSwitch('cameraBlocked', true);
   await phone.pressControl('Scan');
   await saveScreenshotInAllSizes(phone, 'proof/cameraBlocked');
+  await phone.setSwitch('cameraDenied', true);
+  await phone.restartApp();
+  await phone.pressControl('Scan');
+  await phone.pressControl('Allow camera');
+  await saveScreenshot(phone, 'proof/cameraDenied');
+});
+
+test('the day theme', async ({ backend, fleet, phone }) => {
+  await seedRoutes(backend.database, fleet);
+  await phone.signIn();
+  await phone.pressControl('Settings');
+  await phone.pressControl(/^Appearance/);
+  await phone.pressControl(/^Day/, 'radio');
+  await phone.pressControl('Back');
+  await openNextStop(phone);
+  await phone.pressControl('Scan barcode');
+  await showBarcode(
+    phone,
+    'https://labels.example/sscc/00385940012008824410'.repeat(3),
+  );
+  await saveScreenshot(phone, 'proof/scan-long-day');
+  await phone.pressControl('Discard');
+  await phone.pressControl('Back');
+  await phone.pressControl('Signature');
+  await saveScreenshot(phone, 'proof/signature-day');
 });

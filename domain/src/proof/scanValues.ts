@@ -1,12 +1,6 @@
-const CONTROL_PICTURES_START = 0x2400;
-const FIRST_PRINTABLE_CODE = 0x20;
-
-/** Replaces control characters, such as the GS1 separator, with their Unicode symbols for display. */
+/** Shows each control character, such as the GS1 separator, as a dot. Fonts have no glyph for them. */
 export function toVisibleScanValue(value: string): string {
-  return Array.from(value, character => {
-    const code = character.charCodeAt(0);
-    return code < FIRST_PRINTABLE_CODE
-      ? String.fromCharCode(CONTROL_PICTURES_START + code)
-      : character;
-  }).join('');
+  return Array.from(value, character =>
+    character < ' ' ? ' · ' : character,
+  ).join('');
 }

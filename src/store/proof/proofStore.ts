@@ -30,6 +30,9 @@ import {
   type DocumentPayload,
 } from './proofWrites';
 
+// Scans come in runs of dozens, and a fetch after each would cost megabytes a stop.
+const WITHOUT_FETCH = { isExact: true };
+
 type PageFields = Omit<DocumentPayload, keyof TemporaryFile> & {
   /** The same for every page of a document. */
   createdAt: string;
@@ -79,13 +82,19 @@ export function createProofStore(
     schema: z.array(scanSchema),
     emptyData: [],
   });
-  scans.addReducer(scanKind, (data, write) => addScan(data, toScan(write)));
+  scans.addReducer(
+    scanKind,
+    (data, write) => addScan(data, toScan(write)),
+    WITHOUT_FETCH,
+  );
 
   routes.addReducer(documentKind, (data, write) =>
     applyStopDocument(data, write.payload, toDocument(write)),
   );
-  routes.addReducer(scanKind, (data, write) =>
-    applyStopScan(data, write.payload, toScan(write)),
+  routes.addReducer(
+    scanKind,
+    (data, write) => applyStopScan(data, write.payload, toScan(write)),
+    WITHOUT_FETCH,
   );
   routes.addReducer(signatureKind, (data, { id, createdAt, payload }) =>
     applyStopSignature(data, payload, { ...payload, id, signedAt: createdAt }),

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
-import { Screen } from '../../../shared/components/Screen';
+import { PictureScreen } from '../../../shared/components/PictureScreen';
 import { HeaderControlsContext } from '../../../shared/components/ScreenHeader';
-import { SPACING } from '../../../shared/theme';
 import type { Camera } from '../hooks/useCamera';
 import { CameraProblemButton, canResolveProblem } from './CameraProblemButton';
 
@@ -39,9 +38,9 @@ export function CameraModal({
       onRequestClose={onClose}
     >
       <HeaderControlsContext value={NO_HEADER_CONTROLS}>
-        <Screen
+        <PictureScreen
           title={title}
-          isScrollable={false}
+          picture={children}
           footer={
             <EqualColumns>
               <Button
@@ -55,14 +54,8 @@ export function CameraModal({
               {!camera.problem && action}
             </EqualColumns>
           }
-        >
-          <View style={styles.body}>{children}</View>
-        </Screen>
+        />
       </HeaderControlsContext>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1, gap: SPACING.md, paddingBottom: SPACING.md },
-});

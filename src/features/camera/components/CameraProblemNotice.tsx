@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../../shared/components/Banner';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { useServices } from '../../../shared/services/ServicesContext';
 import type { CameraProblem } from '../hooks/useCamera';
@@ -16,11 +17,14 @@ const APPEARANCES = {
 interface CameraProblemNoticeProps {
   problem: CameraProblem;
   purpose: 'photo' | 'scan';
+  /** Makes it a banner above other content. Otherwise it fills its parent. */
+  isCompact?: boolean;
 }
 
 export function CameraProblemNotice({
   problem,
   purpose,
+  isCompact,
 }: CameraProblemNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { logger, permissions } = useServices();
@@ -33,18 +37,22 @@ export function CameraProblemNotice({
       );
   }
 
+  const notice = {
+    ...APPEARANCES[problem],
+    title: t(`camera.problems.${problem}.title`),
+    text: t(`camera.problems.${problem}.${purpose}`),
+    // For a blocked permission, the footer has this action.
+    action:
+      problem === 'denied'
+        ? { label: t('camera.openSettings'), onPress: openSettings }
+        : undefined,
+  };
+  if (isCompact) {
+    return <Banner {...notice} />;
+  }
   return (
     <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
-      <EmptyState
-        {...APPEARANCES[problem]}
-        title={t(`camera.problems.${problem}.title`)}
-        text={t(`camera.problems.${problem}.${purpose}`)}
-        action={
-          problem === 'denied'
-            ? { label: t('camera.openSettings'), onPress: openSettings }
-            : undefined
-        }
-      />
+      <EmptyState {...notice} />
     </ScrollView>
   );
 }

@@ -1,6 +1,8 @@
 import type { StopDocument } from '@kilopost/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
 import { useIsConnected } from '../../../shared/hooks/useIsConnected';
 import { useStores } from '../../../store/hooks/useStores';
@@ -10,13 +12,17 @@ import type { FileLocation } from '../../files/hooks/useFileUri';
 interface DocumentPictureProps {
   document: StopDocument;
   location: FileLocation;
+  /** The file was lost or discarded before its upload. */
+  isMissing: boolean;
 }
 
 /** A page's file, or why it is not on the device yet. */
 export function DocumentPicture({
   document,
   location,
+  isMissing,
 }: DocumentPictureProps): ReactElement {
+  const { t } = useTranslation();
   const { downloads } = useStores().files;
   const isConnected = useIsConnected();
   const { storageKey, fileName, mime } = document;
@@ -39,14 +45,23 @@ export function DocumentPicture({
 
   return (
     <ScrollView contentContainerStyle={styles.placeholder}>
-      <LoadPlaceholder
-        status={{
-          isConnected,
-          hasError: location.download?.status === 'failed',
-          isRefreshing: false,
-          refreshData: retryDownload,
-        }}
-      />
+      {isMissing ? (
+        <EmptyState
+          icon="file-alert-outline"
+          tone="danger"
+          title={t('documents.captureAgain')}
+          text={t('errors.file_missing')}
+        />
+      ) : (
+        <LoadPlaceholder
+          status={{
+            isConnected,
+            hasError: location.download?.status === 'failed',
+            isRefreshing: false,
+            refreshData: retryDownload,
+          }}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { Row } from '../../../shared/components/Row';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { UploadStateChip } from '../../proof/components/UploadStateChip';
+import { useUploadState } from '../../proof/hooks/useUploadState';
 import { useDocumentSource } from '../hooks/useDocumentSource';
 import { PageThumbnail } from './PageThumbnail';
 
@@ -23,6 +24,7 @@ export function DocumentRow({
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const source = useDocumentSource(document);
+  const uploadState = useUploadState(document.id);
   const { pageNumber, pageCount } = document;
   const timeAndPage = joinParts([
     timeText,
@@ -34,6 +36,7 @@ export function DocumentRow({
       title={t(`documents.types.${document.type}`)}
       detail={joinParts([timeAndPage, stopName], '\n')}
       trailing={<UploadStateChip recordId={document.id} />}
+      trailingText={t(`proof.uploadStates.${uploadState}`)}
       maxLineCount={2}
       onPress={() => navigation.navigate('Document', { document })}
     />

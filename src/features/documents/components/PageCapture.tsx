@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
+import { PictureScreen } from '../../../shared/components/PictureScreen';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { joinParts } from '../../../shared/utils/joinParts';
 import {
@@ -14,7 +15,6 @@ import { CameraViewport } from '../../camera/components/CameraViewport';
 import { ShutterButton } from '../../camera/components/ShutterButton';
 import { useCamera } from '../../camera/hooks/useCamera';
 import { useFileInput } from '../../files/hooks/useFileInput';
-import { PictureScreen } from '../../proof/components/PictureScreen';
 import type { DocumentDraft } from '../hooks/useDocumentDraft';
 
 /** Gets one page from the camera, the gallery or a file. */
@@ -44,21 +44,39 @@ export function PageCapture({
       ])}
       picture={<CameraViewport camera={camera} />}
       footer={
-        <EqualColumns>
-          {hasPages && (
+        <>
+          <EqualColumns>
             <Button
-              variant="outlined"
-              label={t('documents.reviewPages', { count: draft.pages.length })}
-              isDisabled={input.isBusy}
-              onPress={() => draft.reviewPage(draft.pageIndex)}
+              variant="neutral"
+              icon="image-outline"
+              label={t('camera.gallery')}
+              onPress={() => input.acquireFile(filePickers.pickImage)}
             />
-          )}
-          {canResolveProblem(camera) ? (
-            <CameraProblemButton camera={camera} />
-          ) : (
-            <ShutterButton camera={camera} input={input} />
-          )}
-        </EqualColumns>
+            <Button
+              variant="neutral"
+              icon="paperclip"
+              label={t('documents.file')}
+              onPress={() => input.acquireFile(filePickers.pickFile)}
+            />
+          </EqualColumns>
+          <EqualColumns>
+            {hasPages && (
+              <Button
+                variant="outlined"
+                label={t('documents.reviewPages', {
+                  count: draft.pages.length,
+                })}
+                isDisabled={input.isBusy}
+                onPress={() => draft.reviewPage(draft.pageIndex)}
+              />
+            )}
+            {canResolveProblem(camera) ? (
+              <CameraProblemButton camera={camera} />
+            ) : (
+              <ShutterButton camera={camera} input={input} />
+            )}
+          </EqualColumns>
+        </>
       }
     >
       {input.errorText ? (
@@ -68,20 +86,6 @@ export function PageCapture({
           text={input.errorText}
         />
       ) : null}
-      <EqualColumns>
-        <Button
-          variant="neutral"
-          icon="image-outline"
-          label={t('camera.gallery')}
-          onPress={() => input.acquireFile(filePickers.pickImage)}
-        />
-        <Button
-          variant="neutral"
-          icon="paperclip"
-          label={t('documents.file')}
-          onPress={() => input.acquireFile(filePickers.pickFile)}
-        />
-      </EqualColumns>
     </PictureScreen>
   );
 }

@@ -1,19 +1,17 @@
-import { DOCUMENT_TYPES } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { IconButton } from '../../../shared/components/IconButton';
-import { Pill } from '../../../shared/components/Pill';
-import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { PictureScreen } from '../../../shared/components/PictureScreen';
 import type { TemporaryFile } from '../../../shared/services/files';
 import { SPACING } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { FilePreview } from '../../files/components/FilePreview';
 import { useFileSizeFormatter } from '../../files/hooks/useFileSizeFormatter';
-import { PictureScreen } from '../../proof/components/PictureScreen';
 import type { DocumentDraft } from '../hooks/useDocumentDraft';
+import { DocumentTypeField } from './DocumentTypeField';
 import { PageStrip } from './PageStrip';
 
 interface PageReviewProps {
@@ -72,17 +70,7 @@ export function PageReview({
     >
       <ScrollView bounces={false} contentContainerStyle={styles.controls}>
         <PageStrip draft={draft} />
-        <SectionLabel text={t('documents.type')} />
-        <View style={styles.types}>
-          {DOCUMENT_TYPES.map(type => (
-            <Pill
-              key={type}
-              label={t(`documents.types.${type}`)}
-              isSelected={type === draft.type}
-              onPress={() => draft.setType(type)}
-            />
-          ))}
-        </View>
+        <DocumentTypeField value={draft.type} onChange={draft.setType} />
       </ScrollView>
     </PictureScreen>
   );
@@ -91,5 +79,4 @@ export function PageReview({
 const styles = StyleSheet.create({
   removeButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
   controls: { gap: SPACING.md },
-  types: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

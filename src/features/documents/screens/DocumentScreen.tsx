@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { translateErrorCode } from '../../../i18n/translateErrorCode';
 import { Banner } from '../../../shared/components/Banner';
 import { RowGroup } from '../../../shared/components/Card';
+import { PictureScreen } from '../../../shared/components/PictureScreen';
 import { Row } from '../../../shared/components/Row';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { ScreenProps } from '../../../shared/types/navigation';
@@ -13,7 +14,6 @@ import { useStores } from '../../../store/hooks/useStores';
 import { SystemViewerButton } from '../../files/components/SystemViewerButton';
 import { useFileSizeFormatter } from '../../files/hooks/useFileSizeFormatter';
 import { useFileUri } from '../../files/hooks/useFileUri';
-import { PictureScreen } from '../../proof/components/PictureScreen';
 import { UploadStateChip } from '../../proof/components/UploadStateChip';
 import { useOutboxItem } from '../../proof/hooks/useUploadState';
 import { DocumentPicture } from '../components/DocumentPicture';
@@ -35,7 +35,9 @@ export function DocumentScreen({
         .data.find(({ id }) => id === params.document.id),
     ) ?? params.document;
   const item = useOutboxItem(document.id);
-  const location = useFileUri(useDocumentSource(document));
+  const source = useDocumentSource(document);
+  const isMissing = item?.errorCode === 'file_missing' || !source;
+  const location = useFileUri(isMissing ? null : source);
   const { fileName, mime, pageNumber, pageCount } = document;
   return (
     <PictureScreen
@@ -43,7 +45,13 @@ export function DocumentScreen({
       subtitle={
         pageCount > 1 ? t('files.page', { pageNumber, pageCount }) : undefined
       }
-      picture={<DocumentPicture document={document} location={location} />}
+      picture={
+        <DocumentPicture
+          document={document}
+          location={location}
+          isMissing={isMissing}
+        />
+      }
       footer={
         <SystemViewerButton
           uri={location.uri}
@@ -63,7 +71,7 @@ export function DocumentScreen({
           }}
         />
       )}
-      {item?.status === 'rejected' && (
+      {item?.status === 'rejected' && !isMissing && (
         <Banner
           tone="danger"
           icon="alert-circle-outline"

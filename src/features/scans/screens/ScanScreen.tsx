@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
+import { PictureScreen } from '../../../shared/components/PictureScreen';
+import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCollectionView } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
+import { CameraProblemNotice } from '../../camera/components/CameraProblemNotice';
 import { CameraViewport } from '../../camera/components/CameraViewport';
 import { useCamera } from '../../camera/hooks/useCamera';
-import { PictureScreen } from '../../proof/components/PictureScreen';
 import { useStop } from '../../proof/hooks/useStop';
 import { PendingCodeCard } from '../components/PendingCodeCard';
 import { RecentScans } from '../components/RecentScans';
@@ -20,17 +23,29 @@ export function ScanScreen({
   route: { params: target },
 }: ScreenProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   const camera = useCamera();
   const stop = useStop(target?.stopId);
+  const recentScans = useCollectionView(useStores().proof.scans).data;
   const session = useScanSession(target, stop?.scans ?? []);
   const [isTyping, setIsTyping] = useState(false);
   const { pendingCode, isRepeat } = session;
-  const recentScans = useCollectionView(useStores().proof.scans).data;
   // An empty list leaves its space to the explanation of a camera problem.
   const hasPanel =
     !camera.problem ||
     pendingCode !== null ||
     (stop?.scans ?? recentScans).length > 0;
+  const screenProps = {
+    title: t('scans.title'),
+    subtitle: target?.stopName,
+    footer: (
+      <ScanFooter
+        camera={camera}
+        session={session}
+        onTypeCode={() => setIsTyping(true)}
+      />
+    ),
+  };
 
   function renderPanel(): ReactElement {
     if (pendingCode) {
@@ -55,27 +70,32 @@ export function ScanScreen({
 
   return (
     <>
-      <PictureScreen
-        title={t('scans.title')}
-        subtitle={target?.stopName}
-        hasList={hasPanel}
-        picture={
-          <CameraViewport
-            camera={camera}
-            hasResult={pendingCode !== null}
-            onBarcodes={barcodes => session.readFrame(isTyping ? [] : barcodes)}
+      {camera.problem && hasPanel && height >= width ? (
+        <Screen {...screenProps} isScrollable={false}>
+          <CameraProblemNotice
+            problem={camera.problem}
+            purpose="scan"
+            isCompact
           />
-        }
-        footer={
-          <ScanFooter
-            camera={camera}
-            session={session}
-            onTypeCode={() => setIsTyping(true)}
-          />
-        }
-      >
-        {hasPanel && renderPanel()}
-      </PictureScreen>
+          {renderPanel()}
+        </Screen>
+      ) : (
+        <PictureScreen
+          {...screenProps}
+          hasList={hasPanel}
+          picture={
+            <CameraViewport
+              camera={camera}
+              hasResult={pendingCode !== null}
+              onBarcodes={barcodes =>
+                session.readFrame(isTyping ? [] : barcodes)
+              }
+            />
+          }
+        >
+          {hasPanel && renderPanel()}
+        </PictureScreen>
+      )}
       <TypeCodeSheet
         isOpen={isTyping}
         onSubmit={session.enterCode}

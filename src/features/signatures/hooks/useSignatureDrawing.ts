@@ -1,4 +1,8 @@
-import { fitStrokes, type Polyline } from '@kilopost/domain';
+import {
+  buildSignaturePath,
+  fitStrokes,
+  type Polyline,
+} from '@kilopost/domain';
 import { useMemo, useState } from 'react';
 
 interface PadSize {
@@ -12,6 +16,8 @@ type Sketch = PadSize & { strokes: Polyline[] };
 export interface SignatureDrawing {
   /** In the coordinates of the pad at its current size. */
   strokes: Polyline[];
+  /** Built from the strokes as drawn, whatever the pad's current size. Empty for mere dots. */
+  svgPath: string;
   setPadSize: (size: PadSize) => void;
   addStroke: (stroke: Polyline) => void;
   clearStrokes: () => void;
@@ -26,6 +32,7 @@ export function useSignatureDrawing(): SignatureDrawing {
   const [sketch, setSketch] = useState(EMPTY_SKETCH);
   return {
     strokes: useMemo(() => fitSketch(sketch, padSize), [padSize, sketch]),
+    svgPath: useMemo(() => buildSignaturePath(sketch.strokes), [sketch]),
     setPadSize,
     addStroke: stroke =>
       setSketch(previous => ({

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  buildSignaturePath,
   remarksSchema,
   signatureFieldsSchema,
   type StopTarget,
@@ -52,8 +51,7 @@ export function useSignatureForm(target: StopTarget): SignatureForm {
   const { isDirty, isSubmitted } = form.formState;
 
   function findDrawingError(): string | undefined {
-    const issue = shape.svgPath.safeParse(buildSignaturePath(drawing.strokes))
-      .error?.issues[0];
+    const issue = shape.svgPath.safeParse(drawing.svgPath).error?.issues[0];
     if (!issue) {
       return undefined;
     }
@@ -66,7 +64,7 @@ export function useSignatureForm(target: StopTarget): SignatureForm {
     if (!findDrawingError()) {
       const fields = {
         ...signer,
-        svgPath: buildSignaturePath(drawing.strokes),
+        svgPath: drawing.svgPath,
       };
       runSave(() => proof.saveSignature(fields, target), {
         successText: t('signatures.saved'),

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'Documents',
   capture: 'Capture document',
+  captureAgain: 'Capture it again',
   file: 'File',
   review: 'Check document',
   reviewPages_one: 'Check 1 page',

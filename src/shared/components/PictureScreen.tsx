@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Screen } from '../../../shared/components/Screen';
-import {
-  ScreenHeader,
-  type ScreenHeaderProps,
-} from '../../../shared/components/ScreenHeader';
-import { SPACING } from '../../../shared/theme';
+import { Screen } from './Screen';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SPACING } from '../theme';
 
 const MAX_PANEL_WIDTH = 420;
 
@@ -45,7 +42,9 @@ export function PictureScreen({
             {footer}
           </View>
         ) : (
-          <View style={hasList ? styles.fill : styles.controls}>
+          <View
+            style={hasList ? styles.fill : Boolean(children) && styles.controls}
+          >
             {children}
           </View>
         )}
