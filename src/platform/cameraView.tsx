@@ -28,6 +28,8 @@ const PHOTO_FORMAT_FILTERS = [
     },
   },
   { photoAspectRatio: PHOTO_ASPECT_RATIO },
+  // Formats of one photo size differ in the resolution of their preview.
+  { videoResolution: { width: 1_440, height: 1_080 } },
 ];
 
 const COMMON_CODE_TYPES: CodeType[] = [

@@ -11,6 +11,7 @@ import {
 import { saveScreenshot, saveScreenshotInAllSizes } from './saveScreenshot';
 
 const TOAST_DURATION_MS = 2_200;
+const PDF_VIEWER_START_MS = 3_000;
 
 function waitForToastEnd({ page }: Phone) {
   return page.waitForTimeout(TOAST_DURATION_MS);
@@ -79,6 +80,7 @@ test.describe('with sample data', () => {
     await phone.pressControl(/^Routes/);
     await phone.pressControl(/^Stuttgart – Lyon/);
     await phone.pressControl(/^CMR/);
+    await page.waitForTimeout(PDF_VIEWER_START_MS);
     await saveScreenshotInAllSizes(phone, 'proof/pdf');
     await phone.pressControl('Back');
     await phone.setSwitch('noViewerApp', true);

@@ -82,7 +82,7 @@ export function DocumentScreen({
         <Row
           title={formatter.formatDayAndTime(document.createdAt, now)}
           detail={joinParts([formatFileSize(document.sizeBytes), fileName])}
-          trailing={<UploadStateChip recordId={document.id} />}
+          trailing={source && <UploadStateChip recordId={document.id} />}
           maxLineCount={1}
         />
       </RowGroup>

@@ -19,7 +19,7 @@ export function useRecordHistory<Item extends { id: string }>(
   getTime: (record: Item) => string,
 ): RecordHistory<Item> {
   const { t } = useTranslation();
-  const { api, clock, services } = useStores().sync;
+  const { api, clock, outbox, services } = useStores().sync;
   const recentRecords = useCollectionView(collection).data;
   const [loadedRecords, setLoadedRecords] = useState<Item[]>([]);
   const [status, setStatus] = useState<'idle' | 'loading' | 'complete'>('idle');
@@ -42,8 +42,9 @@ export function useRecordHistory<Item extends { id: string }>(
         `${getPath(now)}?before=${before}`,
         schema,
       );
-      // The recent records are kept too, because new ones can push them out of the cache.
-      setLoadedRecords([...records, ...page]);
+      // Sent recent records are kept too, because new ones can push them out of the cache.
+      const sentRecords = records.filter(({ id }) => !outbox.getItem(id));
+      setLoadedRecords([...sentRecords, ...page]);
       setStatus(page.length === 0 ? 'complete' : 'idle');
     } catch (error) {
       services.logger.warn(`Could not fetch older ${name}`, error);

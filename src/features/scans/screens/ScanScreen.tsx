@@ -30,8 +30,10 @@ export function ScanScreen({
   const session = useScanSession(target, stop?.scans ?? []);
   const [isTyping, setIsTyping] = useState(false);
   const { pendingCode, isRepeat } = session;
-  // An empty list leaves its space to the explanation of a camera problem.
+  const isLandscape = width > height;
+  // In portrait, an empty list leaves its space to the explanation of a camera problem.
   const hasPanel =
+    isLandscape ||
     !camera.problem ||
     pendingCode !== null ||
     (stop?.scans ?? recentScans).length > 0;
@@ -70,7 +72,7 @@ export function ScanScreen({
 
   return (
     <>
-      {camera.problem && hasPanel && height >= width ? (
+      {camera.problem && hasPanel && !isLandscape ? (
         <Screen {...screenProps} isScrollable={false}>
           <CameraProblemNotice
             problem={camera.problem}

@@ -22,7 +22,6 @@ export function SignerFields({ form }: { form: SignerForm }): ReactElement {
         control={form.control}
         name="remarks"
         label={t('signatures.remarks')}
-        placeholder={t('signatures.remarksPlaceholder')}
         returnKeyType="done"
       />
     </>

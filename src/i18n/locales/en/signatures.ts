@@ -3,7 +3,6 @@ export const signatures = {
   reference: 'Reference {{reference}}',
   signerName: 'Signer’s name',
   remarks: 'Remarks (optional)',
-  remarksPlaceholder: 'Damage or missing goods',
   pad: 'Signature pad',
   hint: 'Sign above the line',
   missing: 'Sign here before saving.',
