@@ -179,3 +179,14 @@ test('the day theme', async ({ backend, fleet, phone }) => {
   await phone.pressControl('Signature');
   await saveScreenshot(phone, 'proof/signature-day');
 });
+
+test('the photo field of a form', async ({ phone }) => {
+  await phone.signIn();
+  await phone.pressControl(/^Fuel/);
+  await phone.pressControl('Add refuel');
+  await phone.pressControl('Add photo');
+  await saveScreenshotInAllSizes(phone, 'proof/photo-modal');
+  await phone.pressControl('Take photo');
+  await phone.getControl('Remove photo').scrollIntoViewIfNeeded();
+  await saveScreenshot(phone, 'proof/photo-field');
+});
