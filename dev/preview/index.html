@@ -66,6 +66,10 @@
       >
       <label><input type="checkbox" id="landscape" /> Landscape</label>
       <label
+        ><input type="checkbox" data-switch="cameraBlocked" /> Camera
+        blocked</label
+      >
+      <label
         ><input type="checkbox" data-switch="bluetoothOff" /> Bluetooth
         off</label
       >

@@ -8,7 +8,7 @@ import { isSwitchOn, setSwitch } from './deviceSwitches';
 
 /** A permission is granted unless a switch such as "cameraBlocked" or "cameraNotAsked" is on. */
 function getStatus(name: PermissionName): Promise<PermissionStatus> {
-  if (isSwitchOn(`${name}NotAsked`)) {
+  if (isSwitchOn(`${name}NotAsked`) || isSwitchOn(`${name}Denied`)) {
     return Promise.resolve('requestable');
   }
   return Promise.resolve(isSwitchOn(`${name}Blocked`) ? 'blocked' : 'granted');

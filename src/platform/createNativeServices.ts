@@ -7,6 +7,7 @@ import { getTimeZone } from 'react-native-localize';
 import type { PushChannel } from '../shared/services/PushChannel';
 import type { Services } from '../shared/services/Services';
 import { CameraView } from './cameraView';
+import { createChunkedStorage } from './chunkedStorage';
 import { readBuildConfiguration } from './configuration';
 import { createConnectivity } from './connectivity';
 import { DateTimePicker } from './dateTimePicker';
@@ -34,7 +35,7 @@ export function createNativeServices(
     configuration: { apiUrl },
     logger: console,
     // A named store: the default export is the legacy one, which Android caps at 6 MB.
-    storage: createAsyncStorage('kilopost'),
+    storage: createChunkedStorage(createAsyncStorage('kilopost')),
     uploadStorage,
     fileCache,
     filePickers,

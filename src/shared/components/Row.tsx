@@ -12,6 +12,8 @@ interface RowProps {
   leading?: ReactNode;
   /** A pressable row shows a chevron unless this is given. Null shows nothing. */
   trailing?: ReactNode;
+  /** What `trailing` says, for the accessibility label of a pressable row. */
+  trailingText?: string;
   onPress?: () => void;
   /** Makes the row a checkbox, radio button or switch. */
   selection?: { role: 'checkbox' | 'radio' | 'switch'; isChecked: boolean };
@@ -23,6 +25,7 @@ export function Row({
   detail,
   leading,
   trailing,
+  trailingText,
   onPress,
   selection,
   maxLineCount,
@@ -56,7 +59,7 @@ export function Row({
   }
   return (
     <Touchable
-      label={joinParts([title, detail], ', ')}
+      label={joinParts([title, detail, trailingText], ', ')}
       role={selection?.role ?? 'button'}
       aria-checked={selection?.isChecked}
       onPress={onPress}

@@ -31,6 +31,9 @@ export class Collection<Data> {
     string,
     (data: Data, item: OutboxItem) => Data
   >();
+  private readonly exactKinds = new Set<string>();
+  /** The owners whose cache may differ from what the backend made of their writes. */
+  private readonly unverifiedOwnerIds = new Set<string>();
   private readonly initialView: CollectionView<Data>;
 
   constructor(
@@ -44,11 +47,18 @@ export class Collection<Data> {
     };
   }
 
-  /** Declares how a kind of write changes the data. `applyWrite` must be pure and idempotent. */
+  /**
+   * Declares how a kind of write changes the data. `applyWrite` must be pure and
+   * idempotent. With `isExact` it gives the backend's own result, so no fetch follows.
+   */
   addReducer<Payload>(
     writeKind: WriteKind<Payload>,
     applyWrite: (data: Data, write: Write<Payload>) => Data,
+    { isExact = false } = {},
   ): void {
+    if (isExact) {
+      this.exactKinds.add(writeKind.kind);
+    }
     this.reducers.set(writeKind.kind, (data, item) => {
       const write = writeKind.parseItem(item);
       return write ? applyWrite(data, write) : data;
@@ -113,11 +123,16 @@ export class Collection<Data> {
     if (type === 'rejected' || type === 'discarded' || hasNewStorageKey) {
       this.rebuildView(ownerId);
     }
+    if (type === 'rejected' || !this.exactKinds.has(item.kind)) {
+      this.unverifiedOwnerIds.add(ownerId);
+    }
     // After the last pending write, fetch what the backend made of them.
     if (
       (type === 'sent' || type === 'rejected') &&
+      this.unverifiedOwnerIds.has(ownerId) &&
       this.getPendingItems(ownerId).length === 0
     ) {
+      this.unverifiedOwnerIds.delete(ownerId);
       void this.caches.get(ownerId)?.fetchData();
     }
   }
