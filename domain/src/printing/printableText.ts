@@ -2,6 +2,7 @@
 const CP437_CHARACTERS = 'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜ£áíóúñÑß°';
 const CP852_CHARACTERS =
   'ůćłŐőŹĆĹĺĽľŚśŤťŁčĄąŽžĘęźČşÁÂĚŞŻżĂăđĐĎËďŇÍÎěŢŮÓÔŃńňŠšŔÚŕŰýÝţűŘř';
+const CP852_RUN_PATTERN = new RegExp(`([${CP852_CHARACTERS}]+)`);
 
 /** Stands for a character that has no Latin spelling here. */
 const REPLACEMENT_CHARACTER = '_';
@@ -31,6 +32,17 @@ export function toPrintableText(text: string, hasLatin2: boolean): string {
   return text
     .normalize('NFC')
     .replace(/[^ -~]/gu, character => convertCharacter(character, hasLatin2));
+}
+
+/** Splits printable text into runs that each need one code page. */
+export function splitByCodePage(
+  text: string,
+): { text: string; codePage: 'cp437' | 'cp852' }[] {
+  // `split` puts the captured runs at the odd indexes.
+  return text.split(CP852_RUN_PATTERN).map((run, index) => ({
+    text: run,
+    codePage: index % 2 === 0 ? 'cp437' : 'cp852',
+  }));
 }
 
 function convertCharacter(character: string, hasLatin2: boolean): string {

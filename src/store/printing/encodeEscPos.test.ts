@@ -53,6 +53,11 @@ it.each(FORMATS)(
   'prints the lines of the preview for any text with %j',
   format => {
     const texts = fc.oneof(
+      fc.string({
+        unit: fc.constantFrom(...'ařüŁ -'),
+        maxLength: 80,
+        size: 'max',
+      }),
       fc.string({ unit: 'binary', maxLength: 80 }),
       fc.string({ unit: 'binary-ascii', maxLength: 80, size: 'max' }),
     );

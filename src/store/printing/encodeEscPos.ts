@@ -2,6 +2,7 @@ import {
   layOutDocument,
   PAPER_SIZES,
   rasteriseDrawing,
+  splitByCodePage,
   type PrintBlock,
   type PrintFormat,
 } from '@kilopost/domain';
@@ -23,14 +24,18 @@ export function encodeEscPos(
     imageMode: 'raster',
     newline: '\n',
     codepageMapping: CODE_PAGE_NUMBERS,
-    codepageCandidates: format.hasLatin2 ? ['cp437', 'cp852'] : ['cp437'],
   });
-  encoder.initialize().codepage('auto');
+  encoder.initialize();
   for (const line of layOutDocument(blocks, format)) {
     if (line.kind === 'drawing') {
       encoder.image(rasteriseDrawing(line), line.width, line.height);
     } else {
-      encoder.bold(line.isBold).line(line.text);
+      encoder.bold(line.isBold);
+      // The encoder's 'auto' code page is several times slower than naming each one.
+      for (const { text, codePage } of splitByCodePage(line.text)) {
+        encoder.codepage(codePage).text(text);
+      }
+      encoder.newline();
     }
   }
   return encoder.newline(FEED_LINE_COUNT).encode();
