@@ -28,7 +28,6 @@ export function BluetoothAccessButton({
 
   return (
     <Button
-      icon="bluetooth"
       label={t(`printer.bluetoothActions.${status}`)}
       onPress={requestAccess}
     />

@@ -15,6 +15,7 @@ import { DiscardJobButton } from './DiscardJobButton';
 import { KeptJobCard } from './KeptJobCard';
 import { PaperPreview } from './PaperPreview';
 import { PrintButton } from './PrintButton';
+import { PrinterNotice } from './PrinterNotice';
 import { PrinterRow } from './PrinterRow';
 
 /** Until the first layout has measured the real one. */
@@ -40,7 +41,7 @@ export function PrintLayout({
 }: PrintLayoutProps): ReactElement {
   const { t } = useTranslation();
   const hasTwoColumns = useIsWideWindow() && document !== undefined;
-  const { printer, bluetoothProblem } = usePrinterStatus();
+  const { printer } = usePrinterStatus();
   const keptJobs = useKeptJobs();
   const failure = keptJobs.find(({ key }) => key === document?.key)?.failure;
   const [previewWidth, setPreviewWidth] = useState(INITIAL_PREVIEW_WIDTH);
@@ -80,22 +81,7 @@ export function PrintLayout({
           contentContainerStyle={styles.content}
         >
           {tabs}
-          {bluetoothProblem && (
-            <Banner
-              tone="warning"
-              icon="bluetooth-off"
-              title={t(`printer.statuses.${bluetoothProblem}`)}
-              text={t(`printer.bluetoothProblems.${bluetoothProblem}`)}
-            />
-          )}
-          {failure && (
-            <Banner
-              tone="warning"
-              icon="printer-off-outline"
-              title={t(`printing.failures.${failure}.title`)}
-              text={t(`printing.failures.${failure}.text`)}
-            />
-          )}
+          <PrinterNotice failure={failure} />
           {warningText ? (
             <Banner
               tone="warning"

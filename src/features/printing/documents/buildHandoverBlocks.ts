@@ -74,7 +74,7 @@ export function buildHandoverBlocks(
           ],
     ),
     ...buildSection([
-      ...buildPair(t('paper.printed'), formatPaperTime(context, context.now)),
+      ...buildPair(t('paper.issued'), formatPaperTime(context, context.now)),
       ...buildPair(t('paper.timeZone'), context.formatter.timeZone),
     ]),
   ];

@@ -65,7 +65,7 @@ export function buildTemperatureLogBlocks(
     ...buildSection(buildReadings(context, log)),
     ...buildSection([
       ...buildPair(t('paper.driver'), context.driverName),
-      ...buildPair(t('paper.printed'), formatPaperTime(context, context.now)),
+      ...buildPair(t('paper.issued'), formatPaperTime(context, context.now)),
       { kind: 'paragraph', text: t('paper.temperatureLog.disclaimer') },
     ]),
   ];

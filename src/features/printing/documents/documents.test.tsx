@@ -95,7 +95,7 @@ describe('the handover', () => {
       'Signed          2027-01-08 10:03',
       '',
       '--------------------------------',
-      'Printed         2027-01-08 10:42',
+      'Issued          2027-01-08 10:42',
       'Time zone          Europe/Prague',
     ]);
   });
@@ -172,7 +172,7 @@ describe('the temperature log', () => {
       '10:30 Manual            -17.0 °C',
       '--------------------------------',
       'Driver                 Jan Novák',
-      'Printed         2027-01-08 10:42',
+      'Issued          2027-01-08 10:42',
       'For information. Not a certified',
       'temperature record.',
     ]);

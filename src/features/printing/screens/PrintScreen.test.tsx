@@ -73,6 +73,15 @@ describe('with a printer that is off', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says when the printer is back', async () => {
+    const { printer } = await printWhilePrinterIsOff();
+
+    printer.setPowered(true);
+    await advanceTime(60_000);
+
+    expect(screen.getByText('The printer is back')).toBeOnTheScreen();
+  });
+
   it('keeps one job after a failed retry', async () => {
     const { getStores } = await printWhilePrinterIsOff();
 

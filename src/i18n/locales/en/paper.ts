@@ -3,7 +3,7 @@ export const paper = {
   vehicle: 'Vehicle',
   driver: 'Driver',
   timeZone: 'Time zone',
-  printed: 'Printed',
+  issued: 'Issued',
   omitted_one: 'and {{count, number}} more',
   omitted_other: 'and {{count, number}} more',
   handover: {

@@ -35,6 +35,10 @@ export const printing = {
       text: 'Your job is kept. Check the paper and the battery.',
     },
   },
+  recovered: {
+    title: 'The printer is back',
+    text: 'Your job is kept. Tap Try again to print it.',
+  },
   retry: 'Try again',
   discard: {
     action: 'Discard',
