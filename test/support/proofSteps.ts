@@ -22,12 +22,12 @@ export async function getSignaturePadBox(phone: Phone) {
   return box;
 }
 
-export async function drawSignature(phone: Phone) {
+export async function drawSignature(phone: Phone, stroke = SAMPLE_STROKE) {
   const { mouse } = phone.page;
   const box = await getSignaturePadBox(phone);
   const left = box.x + box.width - 300;
   const top = box.y + box.height / 2 - 50;
-  for (const [index, { x, y }] of SAMPLE_STROKE.entries()) {
+  for (const [index, { x, y }] of stroke.entries()) {
     await mouse.move(left + x, top + y);
     if (index === 0) {
       await mouse.down();
