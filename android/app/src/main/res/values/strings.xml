@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Kilopost</string>
+    <string name="app_name" translatable="false">Kilopost</string>
 </resources>
