@@ -1,13 +1,15 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { dependencies } from '../package.json';
+import { packageDirectories } from '../src/features/about/licenses.json';
+import { listPackageDirectories } from './licenses/listPackageDirectories';
+import { buildReleaseBundle, runReactNativeCli } from './releaseBundle';
 import { TEST_COMPANY, TEST_DRIVER, TEST_PASSWORD } from './testLogins';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.output/native');
 const UNSHIPPED_MODULE_PATTERN =
   /^(dev|test|bench|backend|node_modules\/react-native-web)\//;
 const HERMESC_PATH = path.join(
@@ -15,21 +17,12 @@ const HERMESC_PATH = path.join(
   `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`,
 );
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const cliConfigSchema = z.object({
   dependencies: z.record(
     z.string(),
     z.object({ platforms: z.record(z.string(), z.unknown()) }),
   ),
 });
-
-function runReactNativeCli(args: string[]): string {
-  const cliPath = path.join(MODULES_DIRECTORY, 'react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, ...args], {
-    cwd: ROOT_DIRECTORY,
-    encoding: 'utf8',
-  });
-}
 
 function hasNativeCode(packageName: string): boolean {
   const directory = path.join(MODULES_DIRECTORY, packageName);
@@ -55,26 +48,23 @@ function checkAutolinking(): void {
   console.log(`autolinking: ${nativeNames.length} native packages`);
 }
 
-function checkReleaseBundle(platform: 'android' | 'ios'): void {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-  runReactNativeCli([
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    // As in a Gradle or Xcode build, where Hermes makes minifying unnecessary.
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
-
-  const { sources } = sourceMapSchema.parse(
-    JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')),
+function checkLicenses(modulePaths: string[]): void {
+  const unlistedDirectories = listPackageDirectories(modulePaths).filter(
+    directory => !packageDirectories.includes(directory),
   );
+  if (unlistedDirectories.length > 0) {
+    throw new Error(
+      `licenses.json lacks ${unlistedDirectories.join(', ')}. Run "npm run licenses".`,
+    );
+  }
+}
+
+function checkReleaseBundle(platform: 'android' | 'ios'): void {
+  const { bundlePath, modulePaths } = buildReleaseBundle(platform);
   const bundle = readFileSync(bundlePath, 'utf8');
   const leaks = [
-    ...sources.filter(source =>
-      UNSHIPPED_MODULE_PATTERN.test(path.relative(ROOT_DIRECTORY, source)),
+    ...modulePaths.filter(modulePath =>
+      UNSHIPPED_MODULE_PATTERN.test(modulePath),
     ),
     ...[TEST_COMPANY.code, TEST_DRIVER.username, TEST_PASSWORD].filter(text =>
       bundle.includes(text),
@@ -85,6 +75,7 @@ function checkReleaseBundle(platform: 'android' | 'ios'): void {
       `The ${platform} release bundle contains: ${leaks.join(', ')}`,
     );
   }
+  checkLicenses(modulePaths);
 
   execFileSync(HERMESC_PATH, [
     '-w',
@@ -95,11 +86,10 @@ function checkReleaseBundle(platform: 'android' | 'ios'): void {
     bundlePath,
   ]);
   console.log(
-    `${platform}: ${sources.length} modules bundled and compiled to Hermes bytecode`,
+    `${platform}: ${modulePaths.length} modules bundled and compiled to Hermes bytecode`,
   );
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 checkAutolinking();
 checkReleaseBundle('android');
 checkReleaseBundle('ios');

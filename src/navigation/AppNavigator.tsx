@@ -7,6 +7,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { AboutScreen } from '../features/about/screens/AboutScreen';
+import { LicenseScreen } from '../features/about/screens/LicenseScreen';
 import { CoDriverSignInScreen } from '../features/auth/screens/CoDriverSignInScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { CaptureDocumentScreen } from '../features/documents/screens/CaptureDocumentScreen';
@@ -108,6 +110,8 @@ export function AppNavigator(): ReactElement {
               />
               <Stack.Screen name="Outbox" component={OutboxScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="License" component={LicenseScreen} />
               <Stack.Screen name="Units" component={UnitsScreen} />
               <Stack.Screen
                 name="Temperatures"

@@ -31,6 +31,8 @@ export type ScreenParams = {
   CoDriverSignIn: undefined;
   Outbox: undefined;
   Settings: undefined;
+  About: undefined;
+  License: { componentName: string };
   Units: undefined;
   Temperatures: { unitId: string };
   /** `unitId` opens the temperature log instead of the handover. */

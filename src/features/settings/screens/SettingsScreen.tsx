@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../shared/components/Card';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { AboutRow } from '../../about/components/AboutRow';
 import { AlertProblemsSection } from '../../alerts/components/AlertProblemsSection';
 import { VoiceAlertsRow } from '../../alerts/components/VoiceAlertsRow';
 import { CrewSection } from '../../auth/components/CrewSection';
@@ -25,6 +26,9 @@ export function SettingsScreen(): ReactElement {
         <PrinterRow />
         <LocationRow />
         <AppearanceRow />
+      </RowGroup>
+      <RowGroup>
+        <AboutRow />
       </RowGroup>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { about } from './about';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { camera } from './camera';
@@ -29,6 +30,7 @@ import { units } from './units';
 import { workingState } from './workingState';
 
 export const en = {
+  about,
   alerts,
   auth,
   camera,
