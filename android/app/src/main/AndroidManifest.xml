@@ -65,12 +65,13 @@
       android:icon="@mipmap/ic_launcher"
       android:roundIcon="@mipmap/ic_launcher_round"
       android:allowBackup="false"
+      android:dataExtractionRules="@xml/data_extraction_rules"
       android:enableOnBackInvokedCallback="false"
       android:localeConfig="@xml/locales_config"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false"
-      tools:replace="android:supportsRtl">
+      tools:replace="android:allowBackup,android:supportsRtl">
       <!-- `navigation` changes when a Bluetooth keyboard or scanner connects. A restart would clear an open form. -->
       <activity
         android:name=".MainActivity"
