@@ -24,6 +24,7 @@ import { PdfView } from './pdfView';
 import { createPermissions } from './permissions';
 import { createPrinterPort } from './printer/createPrinterPort';
 import { speaker } from './speaker';
+import { systemAppearance } from './systemAppearance';
 import { uploadStorage } from './uploadStorage';
 
 export function createNativeServices(
@@ -53,6 +54,7 @@ export function createNativeServices(
     permissions,
     printer: createPrinterPort(console),
     links,
+    systemAppearance,
     MapView: mapboxAccessToken ? createMapView(mapboxAccessToken) : null,
     DateTimePicker,
     CameraView,

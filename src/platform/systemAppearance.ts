@@ -1,0 +1,6 @@
+import { Appearance } from 'react-native';
+import type { SystemAppearance } from '../shared/services/device';
+
+export const systemAppearance: SystemAppearance = {
+  setColorScheme: colorScheme => Appearance.setColorScheme(colorScheme),
+};
