@@ -18,7 +18,7 @@ import { StoresContext } from './src/store/hooks/useStores';
 /** The entry point supplies the runtime, and a `SafeAreaProvider` around this component. */
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   const { services, stores, startApp } = runtime;
-  const theme = useAppearanceTheme(stores.settings);
+  const theme = useAppearanceTheme(stores.settings, services.systemAppearance);
   const { status } = useStore(stores.startup);
   return (
     <ServicesContext value={services}>

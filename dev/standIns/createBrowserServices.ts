@@ -58,6 +58,10 @@ export function createBrowserServices(): Services {
       activate: () => logDeviceEvent('Display kept on'),
       deactivate: () => logDeviceEvent('Display may sleep'),
     },
+    systemAppearance: {
+      setColorScheme: colorScheme =>
+        logDeviceEvent(`System dialogs: ${colorScheme}`),
+    },
     location: {
       async getFix() {
         const status = await browserPermissions.getStatus('location');

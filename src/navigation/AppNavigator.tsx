@@ -48,6 +48,12 @@ import { useNotificationTarget } from './useNotificationTarget';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which competes with the stop list's drag and a PDF's pan.
+  fullScreenGestureEnabled: false,
+};
+
 const HEADER_CONTROLS = {
   backButton: <BackButton />,
   syncBadge: <SyncBadge />,
@@ -63,7 +69,7 @@ export function AppNavigator(): ReactElement {
   return (
     <HeaderControlsContext value={HEADER_CONTROLS}>
       <NavigationContainer {...containerProps} theme={toNavigationTheme(theme)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {isSignedIn ? (
             <>
               <Stack.Screen name="Home" component={HomeScreen} />

@@ -30,6 +30,11 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     activate: (): void => void (keepAwake.isActive = true),
     deactivate: (): void => void (keepAwake.isActive = false),
   };
+  const systemAppearance = {
+    colorScheme: 'unspecified',
+    setColorScheme: (colorScheme: string): void =>
+      void (systemAppearance.colorScheme = colorScheme),
+  };
   const location: Services['location'] & { position: Position | null } = {
     position: null,
     getFix: async () =>
@@ -53,6 +58,7 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     lifecycle: new FakeLifecycle(),
     locale: { getTimeZone: (): string => 'Europe/Prague' },
     keepAwake,
+    systemAppearance,
     location,
     permissions: new FakePermissions(),
     printer: new FakePrinter(),

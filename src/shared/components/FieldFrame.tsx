@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE } from '../theme';
 import { AppText } from './AppText';
+import { useScrollIntoView } from './FormScrollView';
 
 export interface FieldTexts {
   label: string;
@@ -19,12 +20,13 @@ export function FieldFrame({
   label,
   hint,
   errorText,
-  isFocused,
+  isFocused = false,
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  const fieldRef = useScrollIntoView(isFocused);
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="label" color="textSecondary" aria-hidden>
         {label}
       </AppText>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACING } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -34,7 +35,12 @@ export function Screen({
   };
   return (
     // Android draws edge to edge and does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.background}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.background}
+    >
       <View style={[styles.fill, insetStyle]}>
         {title !== undefined && (
           <View style={[columnStyle, styles.header]}>
@@ -42,12 +48,11 @@ export function Screen({
           </View>
         )}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[columnStyle, styles.scrollingBody]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[columnStyle, styles.fixedBody]}>{children}</View>
         )}

@@ -2,9 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,8 +16,10 @@ import {
   type Tone,
 } from '../theme';
 import type { IconName } from '../types/icons';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Disc } from './Disc';
+import { FormScrollView } from './FormScrollView';
 
 export interface SheetProps {
   title: string;
@@ -59,16 +59,11 @@ export function Sheet({
         paddingBottom: insets.bottom + SPACING.md,
       };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal isTransparent onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, isCentered && styles.centeredScrim]}
       >
         <Pressable
@@ -80,8 +75,7 @@ export function Sheet({
         <View
           style={[styles.sheet, isCentered && styles.centeredSheet, insetStyle]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             bounces={false}
             contentContainerStyle={styles.content}
           >
@@ -98,11 +92,11 @@ export function Sheet({
             </View>
             {text ? <AppText color="textSecondary">{text}</AppText> : null}
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -44,6 +44,8 @@ export function TextField({
     >
       <TextInput
         aria-label={label}
+        // iOS has no live regions, so VoiceOver reads the error with the field.
+        accessibilityHint={errorText ?? hint}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.colors.textSecondary}
         cursorColor={theme.colors.accent}

@@ -11,6 +11,7 @@ import type {
   LocationProvider,
   Logger,
   Permissions,
+  SystemAppearance,
 } from './device';
 import type { FileCache, FilePickers, FileViewer, PdfViewProps } from './files';
 import type { DateTimePickerProps, MapViewProps } from './nativeViews';
@@ -36,6 +37,7 @@ export interface Services {
   lifecycle: Lifecycle;
   locale: Locale;
   keepAwake: KeepAwake;
+  systemAppearance: SystemAppearance;
   location: LocationProvider;
   permissions: Permissions;
   printer: PrinterPort;

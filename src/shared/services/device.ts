@@ -24,6 +24,11 @@ export interface Locale {
   getTimeZone: () => string;
 }
 
+export interface SystemAppearance {
+  /** Themes the dialogs and pickers that the system draws for this app. `unspecified` follows the device. */
+  setColorScheme: (colorScheme: 'dark' | 'light' | 'unspecified') => void;
+}
+
 export interface KeepAwake {
   activate: () => void;
   deactivate: () => void;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { AppModal } from '../../../shared/components/AppModal';
 import { Button } from '../../../shared/components/Button';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { PictureScreen } from '../../../shared/components/PictureScreen';
@@ -30,13 +30,7 @@ export function CameraModal({
 }: CameraModalProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal onClose={onClose}>
       <HeaderControlsContext value={NO_HEADER_CONTROLS}>
         <PictureScreen
           title={title}
@@ -56,6 +50,6 @@ export function CameraModal({
           }
         />
       </HeaderControlsContext>
-    </Modal>
+    </AppModal>
   );
 }

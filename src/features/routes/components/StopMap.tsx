@@ -7,7 +7,7 @@ import {
 } from '@kilopost/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { useIsConnected } from '../../../shared/hooks/useIsConnected';
 import { useServices } from '../../../shared/services/ServicesContext';
@@ -63,12 +63,14 @@ function OnlineStopMap({
     ),
   }));
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('routes.map', { count: markers.length })}
-      style={[styles.map, { height }]}
-    >
+    <View style={[styles.map, { height }]}>
+      {/* A sibling, because an accessible parent would hide the map's attribution button. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t('routes.map', { count: markers.length })}
+        style={StyleSheet.absoluteFill}
+      />
       {/* Reversed, so that earlier stops are drawn on top. */}
       <MapView
         markers={markers.reverse()}

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
+import { FormScrollView } from '../../../shared/components/FormScrollView';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { SPACING } from '../../../shared/theme';
@@ -68,14 +64,11 @@ export function SignatureScreen({
         <Screen isScrollable={false} isFullWidth>
           <View style={styles.columns}>
             <View style={styles.formColumn}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.form}
-              >
+              <FormScrollView contentContainerStyle={styles.form}>
                 <ScreenHeader {...headerProps} />
                 {summary}
                 <SignerFields form={form} />
-              </ScrollView>
+              </FormScrollView>
             </View>
             <View style={styles.padColumn}>
               {pad}
