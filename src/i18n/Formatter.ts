@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import moment, { type Moment } from 'moment-timezone';
+import './momentLocales';
 
 const MINUTES_PER_HOUR = 60;
 

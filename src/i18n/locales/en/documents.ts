@@ -5,7 +5,7 @@ export const documents = {
   file: 'File',
   review: 'Check document',
   reviewPages_one: 'Check 1 page',
-  reviewPages_other: 'Check {{count}} pages',
+  reviewPages_other: 'Check {{count, number}} pages',
   pageNumber: 'Page {{pageNumber}}',
   addPage: 'Add page',
   removePage: 'Remove this page',

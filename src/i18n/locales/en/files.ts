@@ -1,7 +1,7 @@
 export const files = {
   title: 'Files',
   count_one: '1 file',
-  count_other: '{{count}} files',
+  count_other: '{{count, number}} files',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   statuses: {
     cached: 'Available offline',

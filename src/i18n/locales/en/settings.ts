@@ -1,6 +1,11 @@
 export const settings = {
   title: 'Settings',
   device: 'This device',
+  language: {
+    title: 'Language',
+    automatic: 'Automatic',
+    automaticDetail: 'Follows this device',
+  },
   location: {
     title: 'Location',
     granted: 'Added to what you record',

@@ -70,7 +70,7 @@ export const tachograph = {
   warnings: {
     break: {
       title_one: 'Break due in 1 minute',
-      title_other: 'Break due in {{count}} minutes',
+      title_other: 'Break due in {{count, number}} minutes',
       text: 'Look for a place to stop.',
     },
     breakNow: {

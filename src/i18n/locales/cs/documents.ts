@@ -1,0 +1,28 @@
+export const documents = {
+  title: 'Doklady',
+  capture: 'Vyfotit doklad',
+  captureAgain: 'Vyfotit znovu',
+  file: 'Soubor',
+  review: 'Kontrola dokladu',
+  reviewPages_one: 'Zkontrolovat {{count, number}} stranu',
+  reviewPages_few: 'Zkontrolovat {{count, number}} strany',
+  reviewPages_many: 'Zkontrolovat {{count, number}} strany',
+  reviewPages_other: 'Zkontrolovat {{count, number}} stran',
+  pageNumber: 'Strana {{pageNumber}}',
+  addPage: 'Přidat stranu',
+  removePage: 'Odebrat tuto stranu',
+  retake: 'Přefotit',
+  send: 'Odeslat',
+  saved: 'Doklad uložen',
+  type: 'Druh dokladu',
+  types: {
+    delivery_note: 'Dodací list',
+    invoice: 'Faktura',
+    order: 'Objednávka',
+    other: 'Jiný',
+  },
+  empty: {
+    title: 'Žádné nedávné doklady',
+    text: 'Vyfoťte dodací list nebo fakturu a fotka půjde rovnou na dispečink.',
+  },
+};

@@ -1,0 +1,61 @@
+export const messages = {
+  title: 'Zprávy',
+  dispatch: 'Dispečink',
+  message: 'Zpráva',
+  quotation: '„{{body}}“',
+  markedRead: 'Označeno jako přečtené',
+  count_one: '{{count, number}} zpráva',
+  count_few: '{{count, number}} zprávy',
+  count_many: '{{count, number}} zprávy',
+  count_other: '{{count, number}} zpráv',
+  unread_one: '{{count, number}} nepřečtená',
+  unread_few: '{{count, number}} nepřečtené',
+  unread_many: '{{count, number}} nepřečtené',
+  unread_other: '{{count, number}} nepřečtených',
+  send: 'Odeslat',
+  showLatest: 'Přejít na nejnovější zprávu',
+  offline: 'Bez připojení. Zprávy se odešlou, až budete mít signál.',
+  noVehicle: 'Dispečinku můžete psát, jakmile budete mít vozidlo.',
+  tooLong_one:
+    'Zpráva může mít nejvýše {{maximum, number}} znaků. Před odesláním smažte {{count, number}} znak.',
+  tooLong_few:
+    'Zpráva může mít nejvýše {{maximum, number}} znaků. Před odesláním smažte {{count, number}} znaky.',
+  tooLong_many:
+    'Zpráva může mít nejvýše {{maximum, number}} znaků. Před odesláním smažte {{count, number}} znaku.',
+  tooLong_other:
+    'Zpráva může mít nejvýše {{maximum, number}} znaků. Před odesláním smažte {{count, number}} znaků.',
+  empty: {
+    title: 'Zatím žádné zprávy',
+    text: 'Napište dispečinku nebo vyberte rychlou odpověď.',
+  },
+  statuses: {
+    queued: 'Ve frontě',
+    sent: 'Odesláno',
+    read: 'Přečteno',
+    failed: 'Neodesláno. Klepnutím zopakujete',
+  },
+  pages: {
+    before: 'Zobrazit starší zprávy',
+    after: 'Zobrazit novější zprávy',
+    offline: 'Další zprávy se načtou, až budete mít signál.',
+    failed: 'Nenačteno. Klepnutím zopakujete',
+  },
+  days: {
+    open: 'Přejít na datum',
+    close: 'Skrýt dny',
+    incomplete: 'Starší dny teď nelze načíst.',
+    failed: 'Tento den se nepodařilo načíst. Zkuste to, až budete mít signál.',
+    formatWithYear: 'ddd D. M. YYYY',
+  },
+  templates: {
+    title: 'Rychlé odpovědi',
+    ok: 'OK',
+    late: 'Mám zpoždění',
+    loaded: 'Naloženo',
+    call: 'Zavolejte mi',
+    unloaded: 'Vyloženo',
+    waiting: 'Čekám u rampy',
+    traffic: 'Stojím v koloně',
+    break: 'Mám pauzu',
+  },
+};

@@ -1,0 +1,37 @@
+export const outbox = {
+  title: 'K odeslání',
+  lastContact: 'Poslední spojení: {{time}}',
+  needsAttention: 'Vyžaduje pozornost',
+  savedOnDevice: 'Uloženo v zařízení',
+  unknownItem: 'Uložená položka',
+  queued: 'Ve frontě',
+  sending: 'Odesílá se',
+  retrying: 'Další pokus',
+  failed: 'Neodesláno ani po 10 pokusech',
+  rejectedToast: 'Nepřijato: {{title}}. {{reason}}',
+  view: 'Zobrazit',
+  tryAgain: 'Zkusit znovu',
+  sendNow: 'Odeslat hned',
+  empty: {
+    title: 'Vše je odesláno',
+    text: 'Co uložíte bez signálu, počká tady a odešle se samo.',
+  },
+  discard: {
+    action: 'Zahodit',
+    confirm: 'Ano, zahodit',
+    title: 'Zahodit tuto položku?',
+    text: 'Dispečink položku „{{title}}“ nikdy nedostane. Nejde to vrátit.',
+  },
+  badge: {
+    synced: 'Vše je odesláno',
+    waiting_one: '{{count, number}} položka čeká na odeslání',
+    waiting_few: '{{count, number}} položky čekají na odeslání',
+    waiting_many: '{{count, number}} položky čeká na odeslání',
+    waiting_other: '{{count, number}} položek čeká na odeslání',
+    attention_one: '{{count, number}} neodeslaná položka vyžaduje pozornost',
+    attention_few: '{{count, number}} neodeslané položky vyžadují pozornost',
+    attention_many: '{{count, number}} neodeslané položky vyžaduje pozornost',
+    attention_other:
+      '{{count, number}} neodeslaných položek vyžaduje pozornost',
+  },
+};

@@ -1,0 +1,75 @@
+export const routes = {
+  title: 'Trasy',
+  route: 'Trasa',
+  new: 'Nová',
+  start: 'Zahájit trasu',
+  started: 'Trasa zahájena',
+  continue: 'Pokračovat v trase',
+  openActive: 'Otevřít aktivní trasu',
+  visited: 'Navštívené',
+  checkAgain: 'Zkontrolovat znovu',
+  anotherActive: 'Než zahájíte tuto trasu, dokončete trasu {{name}}.',
+  stopCount_one: '{{count, number}} zastávka',
+  stopCount_few: '{{count, number}} zastávky',
+  stopCount_many: '{{count, number}} zastávky',
+  stopCount_other: '{{count, number}} zastávek',
+  progress_one: 'Hotovo: {{doneCount}} z {{count, number}} zastávky',
+  progress_few: 'Hotovo: {{doneCount}} z {{count, number}} zastávek',
+  progress_many: 'Hotovo: {{doneCount}} z {{count, number}} zastávky',
+  progress_other: 'Hotovo: {{doneCount}} z {{count, number}} zastávek',
+  skippedCount: 'vynecháno: {{skippedCount}}',
+  map_one: 'Mapa, {{count, number}} zastávka',
+  map_few: 'Mapa, {{count, number}} zastávky',
+  map_many: 'Mapa, {{count, number}} zastávky',
+  map_other: 'Mapa, {{count, number}} zastávek',
+  statuses: {
+    assigned: 'V plánu',
+    active: 'Aktivní',
+    done: 'Hotovo',
+    cancelled: 'Zrušeno',
+  },
+  empty: {
+    all: {
+      title: 'Zatím žádné trasy',
+      text: 'Nové trasy z dispečinku se tu objeví samy.',
+    },
+    assigned: {
+      title: 'Nic v plánu',
+      text: 'Nové trasy z dispečinku se tu objeví samy.',
+    },
+    active: {
+      title: 'Žádná aktivní trasa',
+      text: 'Otevřete naplánovanou trasu a zahajte ji.',
+    },
+    done: {
+      title: 'Zatím nic hotového',
+      text: 'Dokončené trasy tu zůstávají 14 dní.',
+    },
+  },
+  ended: {
+    done: {
+      title: 'Trasa dokončena',
+      text: 'Na této trase už nezbývá žádná zastávka.',
+    },
+    cancelled: {
+      title: 'Trasa zrušena',
+      text: 'Dispečink tuto trasu zrušil. Odvedená práce zůstává uložená.',
+    },
+    assigned: {
+      title: 'Trasa není zahájená',
+      text: 'Tato trasa je zpět mezi naplánovanými.',
+    },
+  },
+  unavailable: {
+    title: 'Trasa už není dostupná',
+    text: 'Dispečink trasu odstranil nebo ji dal jinému vozidlu.',
+  },
+  reorder: {
+    label: 'Potom · pořadí změníte tažením',
+    saved: 'Nové pořadí zastávek',
+    details: 'Detail zastávky',
+    first: 'Jet sem teď',
+    earlier: 'Posunout výš',
+    later: 'Posunout níž',
+  },
+};

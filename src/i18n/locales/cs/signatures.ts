@@ -1,0 +1,15 @@
+export const signatures = {
+  title: 'Podpis',
+  reference: 'Reference {{reference}}',
+  signerName: 'Jméno podepisujícího',
+  remarks: 'Poznámky (nepovinné)',
+  pad: 'Pole pro podpis',
+  hint: 'Podepište se nad čarou',
+  missing: 'Před uložením se tu podepište.',
+  tooComplex: 'Příliš mnoho čar. Vymažte pole a podepište se znovu.',
+  clear: 'Vymazat',
+  save: 'Uložit',
+  saved: 'Podpis uložen',
+  signedAt: 'Podepsáno: {{time}}',
+  drawing: 'Podpis: {{name}}',
+};

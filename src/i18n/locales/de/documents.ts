@@ -1,0 +1,26 @@
+export const documents = {
+  title: 'Dokumente',
+  capture: 'Dokument erfassen',
+  captureAgain: 'Neu erfassen',
+  file: 'Datei',
+  review: 'Dokument prüfen',
+  reviewPages_one: '{{count, number}} Seite prüfen',
+  reviewPages_other: '{{count, number}} Seiten prüfen',
+  pageNumber: 'Seite {{pageNumber}}',
+  addPage: 'Weitere Seite',
+  removePage: 'Diese Seite entfernen',
+  retake: 'Neues Foto',
+  send: 'Senden',
+  saved: 'Dokument gespeichert',
+  type: 'Art des Dokuments',
+  types: {
+    delivery_note: 'Lieferschein',
+    invoice: 'Rechnung',
+    order: 'Auftrag',
+    other: 'Sonstiges',
+  },
+  empty: {
+    title: 'Keine aktuellen Dokumente',
+    text: 'Fotografiere einen Lieferschein oder eine Rechnung. Das Foto geht direkt an die Dispo.',
+  },
+};

@@ -1,0 +1,32 @@
+export const outbox = {
+  title: 'Noch zu senden',
+  lastContact: 'Letzter Kontakt: {{time}}',
+  needsAttention: 'Bitte prüfen',
+  savedOnDevice: 'Auf dem Gerät gespeichert',
+  unknownItem: 'Gespeicherter Eintrag',
+  queued: 'Wartet',
+  sending: 'Sendet',
+  retrying: 'Neuer Versuch',
+  failed: 'Nach 10 Versuchen nicht gesendet',
+  rejectedToast: 'Abgelehnt: {{title}}. {{reason}}',
+  view: 'Ansehen',
+  tryAgain: 'Noch mal',
+  sendNow: 'Jetzt senden',
+  empty: {
+    title: 'Alles gesendet',
+    text: 'Was du ohne Netz speicherst, wartet hier und geht von selbst raus.',
+  },
+  discard: {
+    action: 'Verwerfen',
+    confirm: 'Ja, verwerfen',
+    title: 'Eintrag verwerfen?',
+    text: 'Die Dispo bekommt „{{title}}“ dann nie. Das lässt sich nicht rückgängig machen.',
+  },
+  badge: {
+    synced: 'Alles gesendet',
+    waiting_one: '{{count, number}} Eintrag wartet auf Versand',
+    waiting_other: '{{count, number}} Einträge warten auf Versand',
+    attention_one: 'Bitte prüfen: {{count, number}} nicht gesendeter Eintrag',
+    attention_other: 'Bitte prüfen: {{count, number}} nicht gesendete Einträge',
+  },
+};

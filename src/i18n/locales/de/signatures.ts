@@ -1,0 +1,15 @@
+export const signatures = {
+  title: 'Unterschrift',
+  reference: 'Referenz {{reference}}',
+  signerName: 'Name des Unterzeichners',
+  remarks: 'Bemerkungen (optional)',
+  pad: 'Unterschriftsfeld',
+  hint: 'Bitte über der Linie unterschreiben',
+  missing: 'Bitte vor dem Speichern hier unterschreiben.',
+  tooComplex: 'Zu viele Striche. Bitte löschen und neu unterschreiben.',
+  clear: 'Löschen',
+  save: 'Speichern',
+  saved: 'Unterschrift gespeichert',
+  signedAt: 'Unterschrieben: {{time}}',
+  drawing: 'Unterschrift von {{name}}',
+};

@@ -1,0 +1,58 @@
+export const temperatures = {
+  title: 'Temperaturen',
+  celsius: '{{value}} °C',
+  celsiusRange: '{{minimum}} bis {{maximum}} °C',
+  atLeast: 'mindestens {{value}} °C',
+  atMost: 'höchstens {{value}} °C',
+  keepAt: 'Soll: {{range}}',
+  latest: 'Letzter Messwert',
+  justNow: 'Gerade eben',
+  age: 'vor {{duration}}',
+  sensorFault: 'Fühlerfehler',
+  kinds: {
+    manual: 'Manuell',
+    faulty: 'Fehler',
+    sensor: 'Fühler',
+  },
+  minimum: 'Minimum',
+  maximum: 'Maximum',
+  mean: 'Mittelwert',
+  gap: 'Lücke',
+  setRange: 'Sollbereich',
+  faultyNote_one:
+    '{{count, number}} fehlerhafter Messwert ist nicht eingerechnet.',
+  faultyNote_other:
+    '{{count, number}} fehlerhafte Messwerte sind nicht eingerechnet.',
+  gapNote_zero: 'Keine Lücken.',
+  gapNote_one: '{{count, number}} Lücke von {{duration}}.',
+  gapNote_other: '{{count, number}} Lücken, insgesamt {{duration}}.',
+  chartSummary: 'Temperaturverlauf von {{from}} bis {{to}}: {{range}}',
+  emptyPeriod: 'Keine gültigen Messwerte in diesem Zeitraum.',
+  recent: 'Letzte Messwerte',
+  tabs: {
+    sixHours: '6 h',
+    day: '24 h',
+    sinceAttached: 'Alle',
+    week: '7 Tage',
+  },
+  empty: {
+    title: 'Noch keine Messwerte',
+    text: 'Werte vom Fühler erscheinen hier von selbst. Ohne Fühler trägst du ein, was das Thermometer zeigt.',
+  },
+  unavailable: {
+    title: 'Nicht mehr an deinem Fahrzeug',
+    text: 'Frag die Dispo nach den Temperaturen dieses Aufliegers oder Containers.',
+  },
+  print: 'Drucken',
+  add: {
+    action: 'Neuer Wert',
+    text: 'Der Wert wird mit der aktuellen Uhrzeit gespeichert und als manuell markiert.',
+    field: 'Temperatur',
+    toggleSign: 'Zwischen Plus und Minus wechseln',
+    outOfRange:
+      'Gib eine Temperatur von {{minimum, number}} bis {{maximum, number}} °C ein.',
+    confirm: 'Speichern',
+    saved: 'Messwert gespeichert',
+    summary: 'Temperatur, {{celsius, number}} °C',
+  },
+};

@@ -1,0 +1,28 @@
+export const documents = {
+  title: 'Dokumenty',
+  capture: 'Dodaj dokument',
+  captureAgain: 'Dodaj ponownie',
+  file: 'Plik',
+  review: 'Sprawdź dokument',
+  reviewPages_one: 'Sprawdź {{count, number}} stronę',
+  reviewPages_few: 'Sprawdź {{count, number}} strony',
+  reviewPages_many: 'Sprawdź {{count, number}} stron',
+  reviewPages_other: 'Sprawdź {{count, number}} strony',
+  pageNumber: 'Strona {{pageNumber}}',
+  addPage: 'Dodaj stronę',
+  removePage: 'Usuń tę stronę',
+  retake: 'Powtórz',
+  send: 'Wyślij',
+  saved: 'Dokument zapisany',
+  type: 'Rodzaj dokumentu',
+  types: {
+    delivery_note: 'Dowód dostawy',
+    invoice: 'Faktura',
+    order: 'Zlecenie',
+    other: 'Inny',
+  },
+  empty: {
+    title: 'Brak ostatnich dokumentów',
+    text: 'Sfotografuj dowód dostawy lub fakturę, a zdjęcie trafi prosto do dyspozytora.',
+  },
+};

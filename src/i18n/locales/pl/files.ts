@@ -1,0 +1,26 @@
+export const files = {
+  title: 'Pliki',
+  count_one: '{{count, number}} plik',
+  count_few: '{{count, number}} pliki',
+  count_many: '{{count, number}} plików',
+  count_other: '{{count, number}} pliku',
+  page: 'Strona {{pageNumber}} z {{pageCount}}',
+  statuses: {
+    cached: 'Dostępny offline',
+    downloading: 'Pobieranie',
+    failed: 'Nie udało się pobrać',
+  },
+  downloadFailed: 'Nie udało się pobrać pliku. Spróbuj później.',
+  notOnDevice: 'Brak połączenia. Tego pliku nie ma jeszcze na urządzeniu.',
+  openInApp: 'Otwórz w innej aplikacji',
+  noApp: 'Żadna aplikacja na tym urządzeniu nie otworzy pliku {{fileName}}.',
+  openFailed: 'Nie udało się otworzyć pliku.',
+  noPreview: 'Ten rodzaj pliku nie ma podglądu.',
+  unreadable:
+    'Nie można tu wyświetlić pliku. Może być uszkodzony lub chroniony.',
+  kilobytes: '{{size, number}} kB',
+  megabytes: '{{size, number}} MB',
+  tooLarge: 'Ten plik ma {{size}}. Limit to 20 MB.',
+  empty: 'Ten plik jest pusty. Wybierz inny.',
+  inputFailed: 'Nie udało się. Sprawdź wolne miejsce i spróbuj ponownie.',
+};

@@ -1,0 +1,6 @@
+export const home = {
+  noVehicle: {
+    title: 'Brak pojazdu',
+    text: 'Trasy pojawią się tutaj, gdy dyspozytor przydzieli Ci pojazd.',
+  },
+};

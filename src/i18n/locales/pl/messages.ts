@@ -1,0 +1,61 @@
+export const messages = {
+  title: 'Wiadomości',
+  dispatch: 'Dyspozytor',
+  message: 'Wiadomość',
+  quotation: '„{{body}}”',
+  markedRead: 'Oznaczono jako przeczytane',
+  count_one: '{{count, number}} wiadomość',
+  count_few: '{{count, number}} wiadomości',
+  count_many: '{{count, number}} wiadomości',
+  count_other: '{{count, number}} wiadomości',
+  unread_one: '{{count, number}} nieprzeczytana',
+  unread_few: '{{count, number}} nieprzeczytane',
+  unread_many: '{{count, number}} nieprzeczytanych',
+  unread_other: '{{count, number}} nieprzeczytanej',
+  send: 'Wyślij',
+  showLatest: 'Przejdź do najnowszej wiadomości',
+  offline: 'Brak połączenia. Wiadomości wyślą się, gdy wróci zasięg.',
+  noVehicle: 'Do dyspozytora napiszesz, gdy dostaniesz pojazd.',
+  tooLong_one:
+    'Wiadomość może mieć do {{maximum, number}} znaków. Usuń {{count, number}}, aby ją wysłać.',
+  tooLong_few:
+    'Wiadomość może mieć do {{maximum, number}} znaków. Usuń {{count, number}}, aby ją wysłać.',
+  tooLong_many:
+    'Wiadomość może mieć do {{maximum, number}} znaków. Usuń {{count, number}}, aby ją wysłać.',
+  tooLong_other:
+    'Wiadomość może mieć do {{maximum, number}} znaków. Usuń {{count, number}}, aby ją wysłać.',
+  empty: {
+    title: 'Nie ma jeszcze wiadomości',
+    text: 'Napisz do dyspozytora lub wybierz szybką odpowiedź.',
+  },
+  statuses: {
+    queued: 'W kolejce',
+    sent: 'Wysłano',
+    read: 'Przeczytano',
+    failed: 'Nie wysłano. Dotknij, aby ponowić',
+  },
+  pages: {
+    before: 'Wcześniejsze wiadomości',
+    after: 'Późniejsze wiadomości',
+    offline: 'Więcej wiadomości wczyta się, gdy wróci zasięg.',
+    failed: 'Nie wczytano. Dotknij, aby ponowić',
+  },
+  days: {
+    open: 'Przejdź do daty',
+    close: 'Ukryj daty',
+    incomplete: 'Nie można teraz wczytać wcześniejszych dni.',
+    failed: 'Nie udało się wczytać tego dnia. Spróbuj, gdy wróci zasięg.',
+    formatWithYear: 'ddd D MMM YYYY',
+  },
+  templates: {
+    title: 'Szybkie odpowiedzi',
+    ok: 'OK',
+    late: 'Spóźnię się',
+    loaded: 'Załadowane',
+    call: 'Proszę o telefon',
+    unloaded: 'Rozładowane',
+    waiting: 'Czekam pod rampą',
+    traffic: 'Stoję w korku',
+    break: 'Robię pauzę',
+  },
+};

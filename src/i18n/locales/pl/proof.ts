@@ -1,0 +1,27 @@
+export const proof = {
+  addToStop: 'Dodaj do tego punktu',
+  collected: 'Zebrane potwierdzenia',
+  showOlder: 'Pokaż starsze',
+  nothingOlder: 'Nie ma nic starszego.',
+  counts: {
+    document_one: '{{count, number}} strona',
+    document_few: '{{count, number}} strony',
+    document_many: '{{count, number}} stron',
+    document_other: '{{count, number}} strony',
+    scan_one: '{{count, number}} skan',
+    scan_few: '{{count, number}} skany',
+    scan_many: '{{count, number}} skanów',
+    scan_other: '{{count, number}} skanu',
+    signature_one: '{{count, number}} podpis',
+    signature_few: '{{count, number}} podpisy',
+    signature_many: '{{count, number}} podpisów',
+    signature_other: '{{count, number}} podpisu',
+  },
+  uploadStates: {
+    queued: 'W kolejce',
+    uploading: 'Wysyłanie',
+    sent: 'Wysłano',
+    failed: 'Nie wysłano',
+    rejected: 'Odrzucono',
+  },
+};

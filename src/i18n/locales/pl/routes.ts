@@ -1,0 +1,75 @@
+export const routes = {
+  title: 'Trasy',
+  route: 'Trasa',
+  new: 'Nowa',
+  start: 'Rozpocznij trasę',
+  started: 'Trasa rozpoczęta',
+  continue: 'Kontynuuj trasę',
+  openActive: 'Otwórz trasę w toku',
+  visited: 'Odwiedzone',
+  checkAgain: 'Sprawdź ponownie',
+  anotherActive: 'Zanim zaczniesz tę trasę, zakończ trasę {{name}}.',
+  stopCount_one: '{{count, number}} punkt',
+  stopCount_few: '{{count, number}} punkty',
+  stopCount_many: '{{count, number}} punktów',
+  stopCount_other: '{{count, number}} punktu',
+  progress_one: 'Gotowe: {{doneCount}} z {{count, number}} punktu',
+  progress_few: 'Gotowe: {{doneCount}} z {{count, number}} punktów',
+  progress_many: 'Gotowe: {{doneCount}} z {{count, number}} punktów',
+  progress_other: 'Gotowe: {{doneCount}} z {{count, number}} punktu',
+  skippedCount: 'pominięte: {{skippedCount}}',
+  map_one: 'Mapa, {{count, number}} punkt',
+  map_few: 'Mapa, {{count, number}} punkty',
+  map_many: 'Mapa, {{count, number}} punktów',
+  map_other: 'Mapa, {{count, number}} punktu',
+  statuses: {
+    assigned: 'W planie',
+    active: 'W toku',
+    done: 'Gotowe',
+    cancelled: 'Anulowana',
+  },
+  empty: {
+    all: {
+      title: 'Nie ma jeszcze tras',
+      text: 'Nowe trasy od dyspozytora pojawią się tu same.',
+    },
+    assigned: {
+      title: 'Nic w planie',
+      text: 'Nowe trasy od dyspozytora pojawią się tu same.',
+    },
+    active: {
+      title: 'Brak trasy w toku',
+      text: 'Otwórz zaplanowaną trasę i ją rozpocznij.',
+    },
+    done: {
+      title: 'Brak zakończonych tras',
+      text: 'Zakończone trasy zostają tu przez 14 dni.',
+    },
+  },
+  ended: {
+    done: {
+      title: 'Trasa zakończona',
+      text: 'Na tej trasie nie ma już punktów.',
+    },
+    cancelled: {
+      title: 'Trasa anulowana',
+      text: 'Dyspozytor anulował tę trasę. Wykonana praca zostaje zapisana.',
+    },
+    assigned: {
+      title: 'Trasa nierozpoczęta',
+      text: 'Ta trasa wróciła do zaplanowanych.',
+    },
+  },
+  unavailable: {
+    title: 'Trasa jest już niedostępna',
+    text: 'Dyspozytor usunął tę trasę lub przekazał ją na inny pojazd.',
+  },
+  reorder: {
+    label: 'Dalej · przeciągnij, by przestawić',
+    saved: 'Nowa kolejność punktów',
+    details: 'Szczegóły punktu',
+    first: 'Jedź tu teraz',
+    earlier: 'Przesuń wyżej',
+    later: 'Przesuń niżej',
+  },
+};

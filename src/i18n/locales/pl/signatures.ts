@@ -1,0 +1,15 @@
+export const signatures = {
+  title: 'Podpis',
+  reference: 'Nr ref. {{reference}}',
+  signerName: 'Imię i nazwisko',
+  remarks: 'Uwagi (opcjonalnie)',
+  pad: 'Pole podpisu',
+  hint: 'Proszę podpisać nad linią',
+  missing: 'Przed zapisaniem potrzebny jest podpis.',
+  tooComplex: 'Za dużo kresek. Proszę wyczyścić pole i podpisać ponownie.',
+  clear: 'Wyczyść',
+  save: 'Zapisz',
+  saved: 'Podpis zapisany',
+  signedAt: 'Podpisano: {{time}}',
+  drawing: 'Podpis: {{name}}',
+};
