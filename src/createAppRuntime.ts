@@ -1,6 +1,7 @@
 import { startAlerts } from './features/alerts/startAlerts';
 import { startRejectionToasts } from './features/outbox/startRejectionToasts';
 import { startPrinting } from './features/printing/startPrinting';
+import { startLanguageSelection } from './features/settings/startLanguageSelection';
 import type { Services } from './shared/services/Services';
 import type { Unsubscribe } from './shared/utils/emitter';
 import { createAppStores, type AppStores } from './store/createAppStores';
@@ -31,6 +32,8 @@ export function createAppRuntime(services: Services): AppRuntime {
       return;
     }
     backgroundTasks = [
+      // First, because the other tasks produce text.
+      startLanguageSelection(stores),
       startAlerts(stores),
       startPrinting(stores),
       startRejectionToasts(stores),

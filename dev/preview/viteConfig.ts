@@ -65,6 +65,8 @@ export function createViteConfig(
     },
     resolve: {
       extensions: EXTENSIONS,
+      // Vite's default `jsnext:main` selects a second copy of moment, which lacks the locales.
+      mainFields: ['browser', 'module'],
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     },
     optimizeDeps: {

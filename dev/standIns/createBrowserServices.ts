@@ -53,7 +53,11 @@ export function createBrowserServices(): Services {
       onChange: listener =>
         subscribeToSwitch('inBackground', isOn => listener(!isOn)),
     },
-    locale: { getTimeZone: () => TIME_ZONE },
+    locale: {
+      getTimeZone: () => TIME_ZONE,
+      getLanguageCodes: () =>
+        navigator.languages.map(tag => new Intl.Locale(tag).language),
+    },
     keepAwake: {
       activate: () => logDeviceEvent('Display kept on'),
       deactivate: () => logDeviceEvent('Display may sleep'),

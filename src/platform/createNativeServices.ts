@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { getTimeZone } from 'react-native-localize';
+import { getLocales, getTimeZone } from 'react-native-localize';
 import type { PushChannel } from '../shared/services/PushChannel';
 import type { Services } from '../shared/services/Services';
 import { CameraView } from './cameraView';
@@ -48,7 +48,10 @@ export function createNativeServices(
     notifications: createNotifications(lifecycle, console),
     foregroundService: createForegroundService(),
     lifecycle,
-    locale: { getTimeZone },
+    locale: {
+      getTimeZone,
+      getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+    },
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     location: createLocationProvider(permissions),
     permissions,

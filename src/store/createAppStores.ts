@@ -1,6 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createI18n } from '../i18n/createI18n';
+import { selectLanguage } from '../i18n/languages';
 import type { Services } from '../shared/services/Services';
 import { SyncEngine } from '../sync/SyncEngine';
 import { createAnnouncer, type Announcer } from './announcer';
@@ -54,7 +55,7 @@ export interface AppStores {
 
 /** Builds every store. Nothing is read or sent until `createAppRuntime` starts them. */
 export function createAppStores(services: Services): AppStores {
-  const i18n = createI18n();
+  const i18n = createI18n(selectLanguage(services.locale.getLanguageCodes()));
   const sync = new SyncEngine(services);
   const position = createPositionStore(sync);
   const routes = createRoutesStore(sync, position);

@@ -35,6 +35,11 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     setColorScheme: (colorScheme: string): void =>
       void (systemAppearance.colorScheme = colorScheme),
   };
+  const locale = {
+    languageCodes: ['en'],
+    getLanguageCodes: (): string[] => locale.languageCodes,
+    getTimeZone: (): string => 'Europe/Prague',
+  };
   const location: Services['location'] & { position: Position | null } = {
     position: null,
     getFix: async () =>
@@ -56,7 +61,7 @@ export function createFakeDevice(fetchFromBackend: Services['fetch']) {
     notifications: new FakeNotifications(),
     foregroundService: new FakeForegroundService(),
     lifecycle: new FakeLifecycle(),
-    locale: { getTimeZone: (): string => 'Europe/Prague' },
+    locale,
     keepAwake,
     systemAppearance,
     location,

@@ -22,6 +22,8 @@ export interface Lifecycle {
 export interface Locale {
   /** Returns the device's current IANA time zone. */
   getTimeZone: () => string;
+  /** Returns the ISO 639 codes of the device's languages, the preferred one first. */
+  getLanguageCodes: () => string[];
 }
 
 export interface SystemAppearance {

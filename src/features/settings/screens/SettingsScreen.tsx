@@ -10,6 +10,7 @@ import { CrewSection } from '../../auth/components/CrewSection';
 import { SignOutButton } from '../../auth/components/SignOutButton';
 import { PrinterRow } from '../../printing/components/PrinterRow';
 import { AppearanceRow } from '../components/AppearanceRow';
+import { LanguageRow } from '../components/LanguageRow';
 import { LocationRow } from '../components/LocationRow';
 import { NavigationAppRow } from '../components/NavigationAppRow';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         <PrinterRow />
         <LocationRow />
         <AppearanceRow />
+        <LanguageRow />
       </RowGroup>
       <RowGroup>
         <AboutRow />
