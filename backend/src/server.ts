@@ -1,21 +1,25 @@
+import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
-import { SERVER_TIME_HEADER } from '@kilopost/domain';
-import fastify, { LogController } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { KILOBYTE, MINUTE_MS } from '@kilopost/domain';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Configuration } from './configuration';
-import {
-  BACKEND_APPLICATION_NAME,
-  createDatabase,
-} from './database/connection';
+import { createBackendDatabase } from './database/connection';
 import { sendError, sendNotFound } from './http/errorHandler';
+import { addResponseHeaders } from './http/responseHeaders';
 import { attachRealtime } from './realtime/attachRealtime';
 import { registerEndpoints } from './routes';
+import { attachUploadCleanup } from './services/files/attachUploadCleanup';
+import { FileStorage } from './services/files/FileStorage';
 import { attachTripSheetWorker } from './services/workingTime/tripSheetWorker';
-import { registerFileEndpoints } from './routes/files';
 
-const MAX_JSON_BODY_BYTES = 256 * 1024;
+const MAX_JSON_BODY_BYTES = 256 * KILOBYTE;
+/** Up to this size, setting up a gzip stream costs more than compressing inline. */
+const MAX_INLINE_GZIP_BYTES = 64 * KILOBYTE;
+/** A phone that loses its signal never closes the connection. */
+const IDLE_CONNECTION_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Above the app's upload timeout. It ends a body that continues after its 413. */
+const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export interface RunningServer {
   url: string;
@@ -26,55 +30,50 @@ export interface RunningServer {
 export async function startServer(
   configuration: Configuration,
 ): Promise<RunningServer> {
-  const app = fastify({
-    logger: { level: configuration.LOG_LEVEL },
-    logController: new LogController({
-      disableRequestLogging: configuration.LOG_LEVEL !== 'debug',
-    }),
-    trustProxy: configuration.TRUST_PROXY,
-    bodyLimit: MAX_JSON_BODY_BYTES,
-    frameworkErrors: sendError,
-  });
-  const database = createDatabase({
+  const app = createApp(configuration);
+  const database = createBackendDatabase({
     databaseUrl: configuration.DATABASE_URL,
-    applicationName: BACKEND_APPLICATION_NAME,
     onConnectionError: error =>
       app.log.warn(`Database connection lost: ${error.message}`),
   });
   app.addHook('onClose', () => database.destroy());
+  const storage = new FileStorage(configuration.FILE_STORAGE_DIRECTORY);
+  await storage.createDirectories();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setErrorHandler(sendError);
-  app.setNotFoundHandler(sendNotFound);
-  app.addHook('onSend', (_request, reply, _payload, done) => {
-    // Without no-store, the phone's HTTP cache keeps bodies after sign-out.
-    reply.header('cache-control', 'no-store');
-    reply.header(SERVER_TIME_HEADER, new Date().toISOString());
-    if (!app.server.listening) {
-      // A kept-alive connection would delay the shutdown until its idle timeout.
-      reply.header('connection', 'close');
-    }
-    done();
-  });
-  await app.register(helmet);
   await app.register(etag, { weak: true });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: MAX_INLINE_GZIP_BYTES,
   });
-
-  await registerEndpoints(app, database);
-  await registerFileEndpoints(
-    app,
-    database,
-    configuration.FILE_STORAGE_DIRECTORY,
-  );
+  await registerEndpoints(app, database, storage);
   await attachRealtime(app, database, configuration.DATABASE_URL);
   attachTripSheetWorker(app, database);
+  attachUploadCleanup(app, storage);
 
   const url = await app.listen({
     host: configuration.HOST,
     port: configuration.PORT,
   });
   return { url, close: () => app.close() };
+}
+
+function createApp({ LOG_LEVEL, TRUST_PROXY }: Configuration): FastifyInstance {
+  const app = fastify({
+    logger: { level: LOG_LEVEL },
+    logController: new LogController({
+      disableRequestLogging: LOG_LEVEL !== 'debug',
+    }),
+    trustProxy: TRUST_PROXY,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Leaves an overlong path parameter to its schema, whose error names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(sendNotFound);
+  addResponseHeaders(app);
+  return app;
 }

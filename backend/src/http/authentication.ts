@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Database } from '../database/connection';
-import { findCallerByToken, type Caller } from '../services/accounts/callers';
+import type { CallerLoader } from '../services/accounts/CallerLoader';
+import type { Caller } from '../services/accounts/callers';
 import { RequestError } from './RequestError';
 
 declare module 'fastify' {
@@ -13,11 +13,11 @@ declare module 'fastify' {
 /** Makes every endpoint of `scope` answer 401 without a valid session token. */
 export function requireSession(
   scope: FastifyInstance,
-  database: Database,
+  callerLoader: CallerLoader,
 ): void {
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async request => {
-    const caller = await findCallerByToken(database, getBearerToken(request));
+    const caller = await callerLoader.findCaller(getBearerToken(request));
     if (!caller) {
       throw new RequestError(
         'invalid_token',

@@ -33,7 +33,7 @@ export function sendNotFound(
 ): void {
   sendErrorBody(
     reply,
-    'not_found',
+    'unknown_endpoint',
     `No endpoint matches ${request.method} ${request.url}`,
   );
 }

@@ -2,7 +2,6 @@ import type { MultipartFile } from '@fastify/multipart';
 import {
   KILOBYTE,
   MAX_FILE_SIZE_BYTES,
-  MINUTE_MS,
   uploadFieldsSchema,
 } from '@kilopost/domain';
 import type { FastifyRequest } from 'fastify';
@@ -11,7 +10,6 @@ import type { FileStorage, IncomingFile } from '../services/files/FileStorage';
 import { RequestError } from './RequestError';
 
 const MAX_FORM_OVERHEAD_BYTES = 64 * KILOBYTE;
-const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 const FORM_LIMITS = {
   fileSize: MAX_FILE_SIZE_BYTES,
   files: 1,
@@ -28,8 +26,6 @@ export async function receiveUpload(
   if (declaredSizeBytes > MAX_FILE_SIZE_BYTES + MAX_FORM_OVERHEAD_BYTES) {
     throw createTooLargeError();
   }
-  // A phone that loses its signal never closes the connection.
-  request.raw.setTimeout(IDLE_TIMEOUT_MS, () => request.raw.destroy());
   const fields = new Map<string, unknown>();
   let file: IncomingFile | undefined;
   try {

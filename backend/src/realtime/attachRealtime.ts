@@ -2,6 +2,7 @@ import { ALL_COLLECTIONS } from '@kilopost/domain';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import type { Database } from '../database/connection';
+import { CallerLoader } from '../services/accounts/CallerLoader';
 import { startEventListener, type DatabaseEvent } from './eventListener';
 import {
   assignRooms,
@@ -26,8 +27,9 @@ export async function attachRealtime(
     maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
   });
 
+  const callerLoader = new CallerLoader(database);
   io.use((socket, next) => {
-    authenticateSocket(database, socket).then(
+    authenticateSocket(callerLoader, socket).then(
       isValid => next(isValid ? undefined : new Error('invalid_token')),
       (error: unknown) => {
         app.log.warn(`Socket handshake failed: ${String(error)}`);

@@ -1,7 +1,7 @@
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Database } from '../database/connection';
+import type { CallerLoader } from '../services/accounts/CallerLoader';
 import {
-  findCallerByToken,
   findCallersBySessionIds,
   type Caller,
 } from '../services/accounts/callers';
@@ -24,13 +24,13 @@ export type DriverSocket = Socket<
 
 /** Checks the handshake's `auth.token` and returns whether it is valid. */
 export async function authenticateSocket(
-  database: Database,
+  callerLoader: CallerLoader,
   socket: DriverSocket,
 ): Promise<boolean> {
   const token: unknown = socket.handshake.auth.token;
   const caller =
     typeof token === 'string'
-      ? await findCallerByToken(database, token)
+      ? await callerLoader.findCaller(token)
       : undefined;
   if (caller) {
     socket.data.caller = caller;

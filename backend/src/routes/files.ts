@@ -1,14 +1,19 @@
 import multipart from '@fastify/multipart';
 import { FILE_SIZE_HEADER, storageKeySchema } from '@kilopost/domain';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Database } from '../database/connection';
 import type { Api } from '../http/api';
 import { getBearerToken } from '../http/authentication';
 import { receiveUpload } from '../http/receiveUpload';
 import { createNotFoundError } from '../http/RequestError';
-import { authenticateCompany } from '../services/files/fileAccess';
+import type { CallerLoader } from '../services/accounts/CallerLoader';
+import {
+  authenticateFileCaller,
+  type FileCaller,
+} from '../services/files/fileAccess';
 import { getFileRecord, saveUpload } from '../services/files/fileRecords';
-import { FileStorage } from '../services/files/FileStorage';
+import type { FileStorage } from '../services/files/FileStorage';
 
 const keyParamsSchema = z.object({ key: storageKeySchema });
 
@@ -16,21 +21,20 @@ const keyParamsSchema = z.object({ key: storageKeySchema });
 export async function registerFileEndpoints(
   api: Api,
   database: Database,
-  storageDirectory: string,
+  callerLoader: CallerLoader,
+  storage: FileStorage,
 ): Promise<void> {
-  const storage = new FileStorage(storageDirectory);
-  await storage.prepareVolume();
   await api.register(multipart);
 
+  function authenticateRequest(request: FastifyRequest): Promise<FileCaller> {
+    const token = getBearerToken(request);
+    return authenticateFileCaller(database, callerLoader, token);
+  }
+
   api.post('/files', async request => {
-    const companyId = await authenticateCompany(
-      database,
-      getBearerToken(request),
-    );
+    const caller = await authenticateRequest(request);
     const upload = await receiveUpload(request, storage);
-    return {
-      storageKey: await saveUpload(database, storage, companyId, upload),
-    };
+    return { storageKey: await saveUpload(database, storage, caller, upload) };
   });
 
   api.get(
@@ -38,10 +42,7 @@ export async function registerFileEndpoints(
     { schema: { params: keyParamsSchema }, compress: false },
     async (request, reply) => {
       const { key } = request.params;
-      const companyId = await authenticateCompany(
-        database,
-        getBearerToken(request),
-      );
+      const { companyId } = await authenticateRequest(request);
       const file = await getFileRecord(database, companyId, key);
       const content = await storage.openFile(companyId, key);
       if (!content) {

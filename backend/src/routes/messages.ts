@@ -7,10 +7,8 @@ import {
 import type { Database } from '../database/connection';
 import type { Api } from '../http/api';
 import { notifyCrew } from '../realtime/notifyCrew';
-import {
-  listMessageDays,
-  listMessages,
-} from '../services/messages/listMessages';
+import { listMessageDays } from '../services/messages/listMessageDays';
+import { listMessagesAsJson } from '../services/messages/listMessages';
 import {
   insertMessage,
   markMessagesRead,
@@ -20,7 +18,10 @@ export function registerMessageEndpoints(api: Api, database: Database): void {
   api.get(
     '/messages',
     { schema: { querystring: messagePageQuerySchema } },
-    ({ caller, query }) => listMessages(database, caller, query),
+    async ({ caller, query }, reply) => {
+      const json = await listMessagesAsJson(database, caller, query);
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 
   api.get(

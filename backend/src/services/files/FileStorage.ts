@@ -4,7 +4,6 @@ import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { DAY_MS } from '@kilopost/domain';
 
 const INCOMING_DIRECTORY_NAME = 'incoming';
 
@@ -20,19 +19,8 @@ export interface IncomingFile {
 export class FileStorage {
   constructor(private readonly rootDirectory: string) {}
 
-  /** Creates the directories, and removes the partial files that a crash left over a day ago. */
-  async prepareVolume(): Promise<void> {
-    const directory = this.getPath(INCOMING_DIRECTORY_NAME);
-    await mkdir(directory, { recursive: true });
-    for (const storageKey of await readdir(directory)) {
-      // Another process may have committed the file meanwhile.
-      const stats = statSync(path.join(directory, storageKey), {
-        throwIfNoEntry: false,
-      });
-      if (stats && Date.now() - stats.mtimeMs > DAY_MS) {
-        await this.discardFile(storageKey);
-      }
-    }
+  async createDirectories(): Promise<void> {
+    await mkdir(this.getPath(INCOMING_DIRECTORY_NAME), { recursive: true });
   }
 
   /** Streams `content` to disk and flushes it. A failure leaves nothing behind. */
@@ -59,6 +47,20 @@ export class FileStorage {
     return rm(this.getPath(INCOMING_DIRECTORY_NAME, storageKey), {
       force: true,
     });
+  }
+
+  /** Removes the uncommitted files that were last written more than `maxAgeMs` ago. */
+  async discardFilesOlderThan(maxAgeMs: number): Promise<void> {
+    const directory = this.getPath(INCOMING_DIRECTORY_NAME);
+    for (const storageKey of await readdir(directory)) {
+      // Another process may have committed the file meanwhile.
+      const stats = statSync(path.join(directory, storageKey), {
+        throwIfNoEntry: false,
+      });
+      if (stats && Date.now() - stats.mtimeMs > maxAgeMs) {
+        await this.discardFile(storageKey);
+      }
+    }
   }
 
   async commitFile(companyId: string, storageKey: string): Promise<void> {

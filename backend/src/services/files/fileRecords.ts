@@ -1,6 +1,7 @@
 import type { UploadFields } from '@kilopost/domain';
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/RequestError';
+import type { FileCaller } from './fileAccess';
 import type { FileStorage, IncomingFile } from './FileStorage';
 
 export type Upload = IncomingFile & UploadFields;
@@ -9,7 +10,7 @@ export type Upload = IncomingFile & UploadFields;
 export async function saveUpload(
   database: Database,
   storage: FileStorage,
-  companyId: string,
+  { companyId, driverId }: FileCaller,
   upload: Upload,
 ): Promise<string> {
   // The file comes first and stays if the INSERT fails, because a statement
@@ -20,6 +21,7 @@ export async function saveUpload(
     .values({
       storage_key: upload.storageKey,
       company_id: companyId,
+      uploader_id: driverId,
       upload_id: upload.id,
       file_name: upload.fileName,
       mime: upload.mime,
@@ -28,7 +30,7 @@ export async function saveUpload(
     // Unlike DO NOTHING, an update returns the existing row.
     .onConflict(conflict =>
       conflict
-        .columns(['company_id', 'upload_id'])
+        .columns(['company_id', 'uploader_id', 'upload_id'])
         .doUpdateSet({ company_id: companyId }),
     )
     .returning('storage_key as storageKey')
