@@ -1,0 +1,6 @@
+import committedDocument from '../../docs/openapi.json';
+import { buildOpenApiDocument } from './buildOpenApiDocument';
+
+it('matches docs/openapi.json, which `npm run openapi` writes', async () => {
+  expect(await buildOpenApiDocument()).toEqual(committedDocument);
+});
