@@ -8,7 +8,7 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 /** Triggers skip NOTIFY for connections with this name. See `is_external_write()`. */
-const BACKEND_APPLICATION_NAME = 'kilopost-backend';
+export const BACKEND_APPLICATION_NAME = 'kilopost-backend';
 export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /** Below the app's request timeout, so that its retries cannot pile up behind a lock. */
 const STATEMENT_TIMEOUT_MS = 15 * SECOND_MS;

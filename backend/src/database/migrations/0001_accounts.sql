@@ -4,7 +4,8 @@ create domain instant as timestamptz
   check (value >= '1970-01-01Z' and value < '2200-01-01Z');
 create domain latitude as double precision check (value between -90 and 90);
 create domain longitude as double precision check (value between -180 and 180);
-create domain nonblank_text as text check (value ~ '\S');
+-- Other collations count characters as space that the API's trim() keeps, such as U+0085.
+create domain nonblank_text as text check (value collate "C" ~ '\S');
 -- timezone() raises an error for an unknown name.
 create domain time_zone_name as text check (
   value is null

@@ -2,13 +2,15 @@
 create table files (
   storage_key text primary key check (storage_key ~ '^[0-9a-f-]{36}$'),
   company_id uuid not null references companies,
+  -- Null for the console. A replay finds only the caller's own upload.
+  uploader_id uuid references drivers,
   upload_id uuid not null default gen_random_uuid(),
   file_name nonblank_text not null,
   mime nonblank_text not null,
   size_bytes integer not null check (size_bytes between 1 and 20 * 1024 * 1024),
   created_at instant not null default now(),
   unique (storage_key, company_id),
-  unique (company_id, upload_id)
+  unique nulls not distinct (company_id, uploader_id, upload_id)
 );
 
 create table route_files (

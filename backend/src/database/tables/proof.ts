@@ -13,6 +13,7 @@ export interface ProofTables {
   files: {
     storage_key: string;
     company_id: string;
+    uploader_id: string | null;
     upload_id: Generated<string>;
     file_name: string;
     mime: string;
