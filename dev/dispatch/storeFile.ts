@@ -12,7 +12,7 @@ export async function storeFile(
   { content, ...fields }: SampleFile,
 ): Promise<string> {
   const storage = new FileStorage(storageDirectory);
-  await storage.prepareVolume();
+  await storage.createDirectories();
   const file = await storage.receiveFile(Readable.from([content]));
-  return saveUpload(database, storage, companyId, { ...file, ...fields });
+  return saveUpload(database, storage, { companyId }, { ...file, ...fields });
 }

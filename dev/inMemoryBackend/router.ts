@@ -94,7 +94,7 @@ function findEndpoint(
     }
   }
   throw new RequestError(
-    'not_found',
+    'unknown_endpoint',
     `No endpoint matches ${method} ${pathname}`,
   );
 }

@@ -6,6 +6,7 @@ export const ERROR_STATUSES = {
   invalid_credentials: 401,
   invalid_token: 401,
   not_found: 404,
+  unknown_endpoint: 404,
   another_route_active: 409,
   invalid_stop_transition: 409,
   trip_sheet_accepted: 409,

@@ -22,7 +22,11 @@ describe('createTextSchema', () => {
     expect(createTextSchema(4).parse('  Gate ')).toBe('Gate');
   });
 
-  it.each(['', '   ', 'a\0b', 'Gates'])('refuses %j', text => {
+  it('accepts a surrogate pair', () => {
+    expect(createTextSchema(4).parse('🚚')).toBe('🚚');
+  });
+
+  it.each(['', '   ', 'a\0b', 'a\ud83d', 'Gates'])('refuses %j', text => {
     expect(createTextSchema(4).safeParse(text).success).toBe(false);
   });
 });

@@ -4,6 +4,9 @@ import { z } from 'zod';
 const MIN_INSTANT_MS = Date.UTC(1970, 0, 1);
 const MAX_INSTANT_MS = Date.UTC(2200, 0, 1);
 
+/** With the `u` flag, a valid pair is one code point outside this range. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+
 export const idSchema = z.guid().toLowerCase();
 
 /** An ISO 8601 time with an offset. The output is in UTC, so outputs sort as strings. */
@@ -29,5 +32,9 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .trim()
     .min(1)
     .max(maxLength)
-    .refine(text => !text.includes('\0'), 'Must not contain a NUL character');
+    .refine(text => !text.includes('\0'), 'Must not contain a NUL character')
+    .refine(
+      text => !LONE_SURROGATE_PATTERN.test(text),
+      'Must not contain a lone surrogate',
+    );
 }

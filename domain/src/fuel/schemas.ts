@@ -5,6 +5,7 @@ import {
   instantSchema,
   positionSchema,
 } from '../common';
+import { storageKeySchema } from '../files';
 import {
   findRangeError,
   LITRES_RANGE,
@@ -14,7 +15,6 @@ import {
 } from '../numbers';
 
 const MAX_STATION_NAME_LENGTH = 200;
-const MAX_RECEIPT_KEY_LENGTH = 200;
 const DECIMAL_PATTERN = /^\d+(\.\d+)?$/;
 
 const fuelDirectiveItemSchema = z.object({
@@ -81,9 +81,7 @@ const fuelRecordFieldsSchema = z
     currency: z.string().regex(/^[A-Z]{3}$/, 'Expected an ISO 4217 code'),
     station: stationNameSchema,
     fullTank: z.boolean(),
-    receiptKey: createTextSchema(MAX_RECEIPT_KEY_LENGTH)
-      .nullable()
-      .default(null),
+    receiptKey: storageKeySchema.nullable().default(null),
     lat: positionSchema.shape.lat.nullable().default(null),
     lon: positionSchema.shape.lon.nullable().default(null),
   })

@@ -25,7 +25,9 @@ export function isRejection(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
     error.status < 500 &&
-    !RETRYABLE_CLIENT_STATUSES.includes(error.status)
+    !RETRYABLE_CLIENT_STATUSES.includes(error.status) &&
+    // The backend is older than the app, or its proxy is misconfigured.
+    error.code !== 'unknown_endpoint'
   );
 }
 

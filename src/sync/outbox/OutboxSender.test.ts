@@ -52,6 +52,7 @@ describe('after a transient failure', () => {
     ],
     ['408', () => buildErrorResponse('invalid_request', 408)],
     ['429', () => buildErrorResponse('too_many_attempts')],
+    ['an unknown endpoint', () => buildErrorResponse('unknown_endpoint')],
     ['500', () => buildErrorResponse('internal_error')],
     ["a captive portal's 200", () => new Response('<html>Log in</html>')],
     [
