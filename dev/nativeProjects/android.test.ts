@@ -1,12 +1,8 @@
 import { XMLParser } from 'fast-xml-parser';
 import { displayName, name } from '../../app.json';
+import { LANGUAGES } from '../../src/i18n/languages';
 import { NIGHT_COLORS } from '../../src/shared/theme/palettes';
-import {
-  APP_ID,
-  LANGUAGES,
-  listNavigationSchemes,
-  readProjectFile,
-} from './projectFiles';
+import { APP_ID, listNavigationSchemes, readProjectFile } from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 

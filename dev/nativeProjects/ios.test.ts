@@ -1,13 +1,9 @@
 import plist from 'plist';
 import { displayName } from '../../app.json';
 import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/i18n/languages';
 import { TYPOGRAPHY } from '../../src/shared/theme/tokens';
-import {
-  APP_ID,
-  LANGUAGES,
-  listNavigationSchemes,
-  readProjectFile,
-} from './projectFiles';
+import { APP_ID, listNavigationSchemes, readProjectFile } from './projectFiles';
 
 const USAGE_DESCRIPTION_KEYS = [
   'NSBluetoothAlwaysUsageDescription',

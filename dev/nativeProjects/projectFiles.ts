@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export const APP_ID = 'com.kilopost.driver';
-export const LANGUAGES = ['en', 'de', 'pl', 'cs'];
 
 export function readProjectFile(filePath: string): Buffer {
   return readFileSync(path.join(__dirname, '../..', filePath));
