@@ -14,10 +14,15 @@ import {
   VEHICLE_OWNER_ID,
   type CollectionDefinition,
 } from './collections/collectionDefinition';
+import {
+  CACHED_VEHICLE_ID,
+  CurrentVehicle,
+} from './collections/CurrentVehicle';
 import { startLiveUpdates } from './live/startLiveUpdates';
 import { Outbox } from './outbox/Outbox';
 import type { OutboxItem } from './outbox/outboxItem';
 import { OutboxSender } from './outbox/OutboxSender';
+import { UnsendableItemError } from './outbox/UnsendableItemError';
 import { uploadFile } from './outbox/uploadFile';
 import {
   WriteKind,
@@ -32,7 +37,12 @@ import { StoredValue, type StoredValueDefinition } from './storage/StoredValue';
 // The members that do not depend on the type parameter.
 type AnyCollection = Pick<
   Collection<unknown>,
-  'definition' | 'fetchData' | 'setDrivers' | 'mergeItem' | 'applyOutboxEvent'
+  | 'definition'
+  | 'fetchData'
+  | 'setDrivers'
+  | 'resetVehicleData'
+  | 'mergeItem'
+  | 'applyOutboxEvent'
 >;
 type AnyWriteKind = Pick<WriteKind<unknown>, 'buildRequest' | 'getSummary'>;
 type AnyStoredValue = Pick<
@@ -47,6 +57,7 @@ export class SyncEngine {
   readonly storage: DeviceStorage;
   readonly clock: ServerClock;
   readonly sessions: Sessions;
+  readonly vehicle: CurrentVehicle;
   readonly api: ApiClient;
   readonly outbox: Outbox;
   readonly sender: OutboxSender;
@@ -60,7 +71,8 @@ export class SyncEngine {
   constructor(readonly services: Services) {
     this.storage = new DeviceStorage(services.storage, services.logger);
     this.clock = new ServerClock(this.storage);
-    this.sessions = new Sessions(this.storage);
+    this.sessions = new Sessions(this.storage, services.logger);
+    this.vehicle = new CurrentVehicle(this.addStoredValue(CACHED_VEHICLE_ID));
     this.api = new ApiClient(
       new HttpClient(services, this.clock),
       this.sessions,
@@ -87,6 +99,10 @@ export class SyncEngine {
       this.sender.sendDueItems();
     });
     this.sessions.onCrewChange(() => void this.applyCrew());
+    this.profile.store.subscribe(() =>
+      this.vehicle.applyProfile(this.profile.getView().data),
+    );
+    this.vehicle.onChange(() => this.resetVehicleData());
   }
 
   /** A collection that is added after start-up reads its cache with `setDrivers`. */
@@ -170,7 +186,8 @@ export class SyncEngine {
     );
   }
 
-  private getWriteOrigin(): WriteOrigin {
+  /** Returns the origin of a write made now. An action that awaits before it enqueues calls this first. */
+  getWriteOrigin(): WriteOrigin {
     const driverId = this.sessions.getActiveDriverId();
     if (!driverId) {
       throw new SignedOutError('A write requires an active driver');
@@ -195,13 +212,25 @@ export class SyncEngine {
     }
     const request = this.writeKinds.get(item.kind)?.buildRequest(item);
     if (!request) {
-      throw new Error(
+      throw new UnsendableItemError(
+        'item_unreadable',
         `Item ${item.id} has no valid payload for the kind "${item.kind}"`,
       );
     }
     await this.api.sendRequest(item.driverId, request);
     await Promise.all(
       Array.from(this.collections, collection => collection.mergeItem(item)),
+    );
+  }
+
+  private resetVehicleData(): void {
+    Promise.all(
+      Array.from(this.collections, collection => collection.resetVehicleData()),
+    ).catch((error: unknown) =>
+      this.services.logger.warn(
+        'Could not remove the data of the previous vehicle',
+        error,
+      ),
     );
   }
 

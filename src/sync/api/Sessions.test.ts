@@ -44,3 +44,25 @@ it("keeps each signed-in driver's own collection fetched", async () => {
     ),
   ).toEqual(['Jan Novák', 'Anna Kowalska']);
 });
+
+it('does not restore a driver who signed out while the storage was full', async () => {
+  const context = await startNotesSync();
+  const { api, sessions } = context.sync;
+  await sessions.addSession(await api.logIn(CO_DRIVER_LOGIN));
+  context.device.storage.isFull = true;
+  await sessions.removeSession(DRIVER_ID);
+
+  await context.restartEngine();
+
+  expect(context.sync.sessions.getDriverIds()).not.toContain(DRIVER_ID);
+});
+
+it('keeps an automatic session whose refreshed token could not be stored', async () => {
+  const context = await startNotesSync();
+  context.device.storage.isFull = true;
+  await context.sync.api.refreshSession(DRIVER_ID);
+
+  await context.restartEngine();
+
+  expect(context.sync.sessions.getActiveDriverId()).toBe(DRIVER_ID);
+});

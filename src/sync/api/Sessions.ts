@@ -1,6 +1,7 @@
 import { loginResponseSchema } from '@kilopost/domain';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import type { Logger } from '../../shared/services/device';
 import { createEmitter } from '../../shared/utils/emitter';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 
@@ -30,7 +31,10 @@ export class Sessions {
   /** Fires after a sign-in, a sign-out or a change of the active driver. */
   readonly onCrewChange = this.crewEmitter.subscribe;
 
-  constructor(private readonly storage: DeviceStorage) {}
+  constructor(
+    private readonly storage: DeviceStorage,
+    private readonly logger: Logger,
+  ) {}
 
   async loadSessions(): Promise<void> {
     const stored = await this.storage.readValue(
@@ -89,7 +93,10 @@ export class Sessions {
           : session,
       ),
     }));
-    return this.saveSessions();
+    // After a restart, an outdated session token only costs a refresh.
+    return this.saveSessions().catch((error: unknown) =>
+      this.logger.warn('Could not store the refreshed session token', error),
+    );
   }
 
   private getOtherSessions(driverId: string): Session[] {
@@ -103,7 +110,11 @@ export class Sessions {
     preferredDriverId: string | null,
   ): Promise<void> {
     this.setSessions(sessions, preferredDriverId);
-    const saving = this.saveSessions();
+    const saving = this.saveSessions().catch((error: unknown) => {
+      this.logger.warn('Could not store the changed crew', error);
+      // A restart must not restore a signed-out driver, or record work as the previous active one.
+      return this.storage.removeValue(STORAGE_KEY);
+    });
     this.crewEmitter.emit();
     return saving;
   }
@@ -126,7 +137,7 @@ export class Sessions {
     const { sessions, activeDriverId } = this.store.getState();
     const storedSessions = sessions.filter(session => session.autoLogin);
     return storedSessions.length > 0
-      ? this.storage.tryWriteValue(STORAGE_KEY, {
+      ? this.storage.writeValue(STORAGE_KEY, {
           sessions: storedSessions,
           activeDriverId,
         })

@@ -26,6 +26,8 @@ export class Collection<Data> {
   >(() => ({}));
   private readonly changeEmitter = createEmitter<CollectionChange<Data>>();
   readonly onFetchedChange = this.changeEmitter.subscribe;
+  /** What the first fetch after a change of vehicle is compared with, so that its news is announced. */
+  private viewBeforeReset: CollectionView<Data> | undefined;
   private readonly caches = new Map<string, CollectionCache<Data>>();
   private readonly reducers = new Map<
     string,
@@ -99,6 +101,18 @@ export class Collection<Data> {
     this.caches.forEach((_cache, ownerId) => this.rebuildView(ownerId));
   }
 
+  /** Deletes the data of the previous vehicle, and fetches that of the current one. */
+  async resetVehicleData(): Promise<void> {
+    const cache = this.caches.get(VEHICLE_OWNER_ID);
+    if (cache) {
+      this.viewBeforeReset ??= this.getOwnerView(VEHICLE_OWNER_ID);
+      const clearing = cache.clearData();
+      this.rebuildView(VEHICLE_OWNER_ID);
+      void cache.fetchData();
+      await clearing;
+    }
+  }
+
   /** Moves an accepted write into the cache. The view already shows it. */
   async mergeItem(item: OutboxItem): Promise<void> {
     if (this.reducers.has(item.kind)) {
@@ -151,12 +165,13 @@ export class Collection<Data> {
   }
 
   private applyFetchResult(ownerId: string, result: FetchResult): void {
-    const previousView = this.getOwnerView(ownerId);
     const hasError = result === 'failed';
-    if (hasError !== previousView.hasError) {
+    if (hasError !== this.getOwnerView(ownerId).hasError) {
       this.updateView(ownerId, { hasError });
     }
     if (result === 'changed') {
+      const previousView = this.viewBeforeReset ?? this.getOwnerView(ownerId);
+      this.viewBeforeReset = undefined;
       this.rebuildView(ownerId);
       this.changeEmitter.emit({
         ownerId,
@@ -200,7 +215,13 @@ export class Collection<Data> {
   }
 
   private applyItem(data: Data, item: OutboxItem): Data {
-    return this.reducers.get(item.kind)?.(data, item) ?? data;
+    const { owner, hasMovableRecords } = this.definition;
+    const applyWrite = this.reducers.get(item.kind);
+    const isInScope =
+      owner === 'driver' ||
+      hasMovableRecords ||
+      this.dependencies.vehicle.isOriginOf(item);
+    return applyWrite && isInScope ? applyWrite(data, item) : data;
   }
 
   private getOwnerId(driverId: string): string {

@@ -13,7 +13,7 @@ export type FetchResult = 'changed' | 'unchanged' | 'failed';
 export class CollectionCache<Data> {
   data: Data | undefined;
   private etag: string | null = null;
-  private mergeCount = 0;
+  private localChangeCount = 0;
   private runningFetch: Promise<void> | undefined;
   private isStale = false;
   private isClosed = false;
@@ -37,7 +37,7 @@ export class CollectionCache<Data> {
       this.storageKey,
       schema,
     );
-    if (stored && this.data === undefined) {
+    if (stored && this.data === undefined && this.localChangeCount === 0) {
       this.data = stored.data;
       this.etag = stored.etag;
     }
@@ -52,16 +52,24 @@ export class CollectionCache<Data> {
 
   /** Applies a write that the backend has accepted. The ETag no longer describes the result. */
   async mergeWrite(applyWrite: (data: Data) => Data): Promise<void> {
-    this.mergeCount += 1;
+    this.localChangeCount += 1;
     if (this.data !== undefined) {
       await this.saveData(applyWrite(this.data), null);
     }
   }
 
+  /** Forgets the data. A response that is still under way is discarded and fetched again. */
+  clearData(): Promise<void> {
+    this.localChangeCount += 1;
+    this.data = undefined;
+    this.etag = null;
+    return this.dependencies.storage.removeValue(this.storageKey);
+  }
+
   /** Deletes the stored copy and ignores any response that is still under way. */
   removeData(): Promise<void> {
     this.isClosed = true;
-    return this.dependencies.storage.removeValue(this.storageKey);
+    return this.clearData();
   }
 
   private async fetchUntilFresh(): Promise<void> {
@@ -83,7 +91,7 @@ export class CollectionCache<Data> {
     if (this.isClosed || !driverId || !services.connectivity.isConnected()) {
       return;
     }
-    const mergeCountAtStart = this.mergeCount;
+    const localChangeCountAtStart = this.localChangeCount;
     const path = this.definition.getPath(clock.getNow());
     const response = await api.sendRequest(driverId, {
       method: 'GET',
@@ -93,8 +101,8 @@ export class CollectionCache<Data> {
     if (this.isClosed) {
       return;
     }
-    if (this.mergeCount !== mergeCountAtStart) {
-      // The response may predate the merged write, which would then flicker back.
+    if (this.localChangeCount !== localChangeCountAtStart) {
+      // The response may predate a merged write or a change of vehicle.
       this.isStale = true;
     } else if (response.isNotModified) {
       this.onFetchEnd('unchanged');

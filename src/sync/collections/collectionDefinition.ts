@@ -5,6 +5,7 @@ import type { ServerClock } from '../api/ServerClock';
 import type { Sessions } from '../api/Sessions';
 import type { Outbox } from '../outbox/Outbox';
 import type { DeviceStorage } from '../storage/DeviceStorage';
+import type { CurrentVehicle } from './CurrentVehicle';
 
 export const CACHE_KEY_PREFIX = 'cache:';
 
@@ -18,6 +19,11 @@ export interface CollectionDefinition<Data> {
   topic?: string;
   /** A `driver` collection has one cache for each signed-in driver. */
   owner: 'driver' | 'vehicle';
+  /**
+   * Also applies the writes made in a previous vehicle. For records that dispatch
+   * can move along with the driver, and that reducers find by id.
+   */
+  hasMovableRecords?: boolean;
   /**
    * Fetches besides those for socket events. `urgent`: every 10 s while the
    * socket is down. `telemetry`: every 5 minutes.
@@ -36,6 +42,7 @@ export interface CollectionDependencies {
   sessions: Sessions;
   api: ApiClient;
   outbox: Outbox;
+  vehicle: CurrentVehicle;
 }
 
 export interface CollectionView<Data> {

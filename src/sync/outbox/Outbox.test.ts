@@ -50,6 +50,37 @@ it('loads the other items when one is unreadable', async () => {
   expect(context.getReceivedTexts()).toEqual(['a', 'c']);
 });
 
+it('does not let an item with a damaged payload block its ordering key', async () => {
+  await queueNotes(['a', 'b']);
+  const { values } = context.device.storage;
+  const key = `outbox:${context.sync.outbox.getItems()[0].id}`;
+  values.set(key, values.get(key).replace('"text":"a"', '"text":0'));
+
+  await context.restartEngine();
+
+  expect(context.getReceivedTexts()).toEqual(['b']);
+});
+
+it('keeps the file of a removed item for a correction that is still being stored', async () => {
+  const { device, noteWrite, sync } = context;
+  const file = {
+    name: 'receipt.jpg',
+    fileName: 'receipt.jpg',
+    mime: 'image/jpeg',
+  };
+  const note = { text: 'a', thread: 'default' };
+  device.network.setConnected(false);
+  await device.uploadStorage.writeText(file.name, 'photo');
+  const id = await noteWrite.enqueueWrite(note, { file });
+
+  await Promise.all([
+    sync.outbox.removeItem(id, 'sent'),
+    noteWrite.enqueueWrite(note, { file }),
+  ]);
+
+  expect(await device.uploadStorage.hasFile(file.name)).toBe(true);
+});
+
 describe('when a driver signs out with three items and another signs in', () => {
   beforeEach(async () => {
     await queueNotes(['a', 'b', 'c']);

@@ -33,6 +33,7 @@ export class Outbox {
   readonly onEvent = this.emitter.subscribe;
   /** In sequence order. Includes the items of signed-out drivers. */
   private readonly itemsById = new Map<string, OutboxItem>();
+  private readonly itemsBeingStored = new Set<OutboxItem>();
   private lastSequence = 0;
 
   constructor(
@@ -69,7 +70,12 @@ export class Outbox {
       attemptCount: 0,
       errorCode: null,
     };
-    await this.storage.writeValue(KEY_PREFIX + item.id, item);
+    this.itemsBeingStored.add(item);
+    try {
+      await this.storage.writeValue(KEY_PREFIX + item.id, item);
+    } finally {
+      this.itemsBeingStored.delete(item);
+    }
     this.itemsById.set(item.id, item);
     this.publishItems();
     this.emitter.emit({ type: 'added', item });
@@ -121,9 +127,8 @@ export class Outbox {
 
   /** Deletes a file unless another item, such as a correction, still refers to it. */
   private async releaseFile(name: string): Promise<void> {
-    if (
-      Array.from(this.itemsById.values()).some(item => item.file?.name === name)
-    ) {
+    const items = [...this.itemsById.values(), ...this.itemsBeingStored];
+    if (items.some(item => item.file?.name === name)) {
       return;
     }
     try {

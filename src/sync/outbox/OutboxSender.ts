@@ -3,7 +3,7 @@ import { isRejection, NetworkError, SignedOutError } from '../api/errors';
 import type { Outbox } from './Outbox';
 import type { OutboxItem } from './outboxItem';
 import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from './retryPolicy';
-import { MissingFileError } from './uploadFile';
+import { UnsendableItemError } from './UnsendableItemError';
 
 // Android runs five requests per host at a time. Uploads get two of them, so
 // that a queue of photos never delays a message.
@@ -113,7 +113,7 @@ export class OutboxSender {
   }
 
   private async recordFailure(item: OutboxItem, error: unknown): Promise<void> {
-    if (isRejection(error) || error instanceof MissingFileError) {
+    if (isRejection(error) || error instanceof UnsendableItemError) {
       await this.outbox.updateItem(item.id, {
         status: 'rejected',
         errorCode: error.code,

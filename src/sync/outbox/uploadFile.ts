@@ -5,12 +5,9 @@ import type {
 } from '../../shared/services/UploadStorage';
 import type { ApiClient } from '../api/ApiClient';
 import type { OutboxItem } from './outboxItem';
+import { UnsendableItemError } from './UnsendableItemError';
 
 const uploadResponseSchema = z.object({ storageKey: z.string() });
-
-export class MissingFileError extends Error {
-  readonly code = 'file_missing';
-}
 
 /** Uploads an item's file under the item's id and returns its storage key. */
 export async function uploadFile(
@@ -21,7 +18,8 @@ export async function uploadFile(
 ): Promise<string> {
   // React Native reports a missing file as a network failure, which would be retried.
   if (!(await uploadStorage.hasFile(file.name))) {
-    throw new MissingFileError(
+    throw new UnsendableItemError(
+      'file_missing',
       `The file "${file.name}" of item ${item.id} does not exist`,
     );
   }
