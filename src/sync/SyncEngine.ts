@@ -13,6 +13,7 @@ import {
   CACHE_KEY_PREFIX,
   VEHICLE_OWNER_ID,
   type CollectionDefinition,
+  type CollectionOptions,
 } from './collections/collectionDefinition';
 import {
   CACHED_VEHICLE_ID,
@@ -37,13 +38,12 @@ import { StoredValue, type StoredValueDefinition } from './storage/StoredValue';
 // The members that do not depend on the type parameter.
 type AnyCollection = Pick<
   Collection<unknown>,
-  | 'definition'
   | 'fetchData'
   | 'setDrivers'
   | 'resetVehicleData'
   | 'mergeItem'
   | 'applyOutboxEvent'
->;
+> & { definition: CollectionOptions };
 type AnyWriteKind = Pick<WriteKind<unknown>, 'buildRequest' | 'getSummary'>;
 type AnyStoredValue = Pick<
   StoredValue<unknown>,
@@ -166,8 +166,7 @@ export class SyncEngine {
   }
 
   async fetchCollections(
-    isMatch: (definition: CollectionDefinition<unknown>) => boolean = () =>
-      true,
+    isMatch: (definition: CollectionOptions) => boolean = () => true,
   ): Promise<void> {
     const collections = Array.from(this.collections).filter(({ definition }) =>
       isMatch(definition),

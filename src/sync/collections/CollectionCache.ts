@@ -92,7 +92,9 @@ export class CollectionCache<Data> {
       return;
     }
     const localChangeCountAtStart = this.localChangeCount;
-    const path = this.definition.getPath(clock.getNow());
+    const { emptyData, getPath, parseResponse, schema } = this.definition;
+    const cachedData = this.data ?? emptyData;
+    const path = getPath(clock.getNow(), cachedData);
     const response = await api.sendRequest(driverId, {
       method: 'GET',
       path,
@@ -108,7 +110,9 @@ export class CollectionCache<Data> {
       this.onFetchEnd('unchanged');
     } else {
       const saving = this.saveData(
-        this.definition.schema.parse(response.body),
+        parseResponse
+          ? parseResponse(response.body, cachedData)
+          : schema.parse(response.body),
         response.etag,
       );
       this.onFetchEnd('changed');

@@ -12,7 +12,8 @@ export const CACHE_KEY_PREFIX = 'cache:';
 /** The owner id of the caches that the whole crew shares. */
 export const VEHICLE_OWNER_ID = 'vehicle';
 
-export interface CollectionDefinition<Data> {
+/** The part of a definition that does not depend on the type of its data. */
+export interface CollectionOptions {
   /** Unique. It is part of the storage key. */
   name: string;
   /** The name in socket events, when several collections share one. Defaults to `name`. */
@@ -29,8 +30,13 @@ export interface CollectionDefinition<Data> {
    * socket is down. `telemetry`: every 5 minutes.
    */
   polling?: 'urgent' | 'telemetry';
-  getPath: (now: string) => string;
+}
+
+export interface CollectionDefinition<Data> extends CollectionOptions {
+  getPath: (now: string, cachedData: Data) => string;
   schema: z.ZodType<Data>;
+  /** For a response that refers to the cache. By default, `schema` parses the body. */
+  parseResponse?: (body: unknown, cachedData: Data) => Data;
   /** What pending writes are applied to before the first fetch. */
   emptyData: Data;
 }

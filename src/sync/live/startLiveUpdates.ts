@@ -9,7 +9,7 @@ import type { Services } from '../../shared/services/Services';
 import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { ApiClient } from '../api/ApiClient';
 import type { Sessions } from '../api/Sessions';
-import type { CollectionDefinition } from '../collections/collectionDefinition';
+import type { CollectionOptions } from '../collections/collectionDefinition';
 import type { OutboxSender } from '../outbox/OutboxSender';
 
 const URGENT_POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -25,7 +25,7 @@ interface LiveUpdateTarget {
   api: ApiClient;
   sender: OutboxSender;
   fetchCollections: (
-    isMatch?: (definition: CollectionDefinition<unknown>) => boolean,
+    isMatch?: (definition: CollectionOptions) => boolean,
   ) => Promise<void>;
 }
 
