@@ -34,10 +34,11 @@ export function startLiveUpdates(sync: LiveUpdateTarget): Unsubscribe {
   const { sessions, api, sender } = sync;
   const { connectivity, lifecycle, logger, pushChannel } = sync.services;
   let pushStatus: PushStatus = 'disconnected';
+  let isStopped = false;
 
   function registerPushChannel(): void {
     const driverId = sessions.getActiveDriverId();
-    if (driverId && connectivity.isConnected()) {
+    if (!isStopped && driverId && connectivity.isConnected()) {
       pushChannel.register(() => sessions.getSession(driverId)?.sessionToken);
     } else {
       pushChannel.unregister();
@@ -127,6 +128,7 @@ export function startLiveUpdates(sync: LiveUpdateTarget): Unsubscribe {
   restartConnection();
 
   return () => {
+    isStopped = true;
     subscriptions.forEach(unsubscribe => unsubscribe());
     timers.forEach(timer => clearInterval(timer));
     pushChannel.unregister();
