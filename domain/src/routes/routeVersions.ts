@@ -9,14 +9,14 @@ export const ROUTE_VERSION_LENGTH = 12;
 const MAX_KNOWN_VERSION_COUNT = 300;
 
 export const routeQuerySchema = z.object({
-  /** Comma-separated route versions. */
   known: z
     .string()
+    .regex(/^[\w,-]+$/, 'Expected route versions separated by commas')
     .max(MAX_KNOWN_VERSION_COUNT * (ROUTE_VERSION_LENGTH + 1))
     .optional(),
 });
 
-const routesResponseSchema = z.array(z.union([z.string(), routeSchema]));
+export const routesResponseSchema = z.array(z.union([z.string(), routeSchema]));
 
 export function buildRoutesPath(cachedRoutes: Route[]): string {
   const versions = cachedRoutes
