@@ -170,22 +170,23 @@ const saveDocument: DriverAction = async (stores, index) => {
   return { marker: `documents:${id}`, orderingGroup: id };
 };
 
-/** An action that makes several kinds of write is listed twice. */
-const ACTIONS = [
-  advanceRoute,
-  advanceRoute,
-  operateUnit,
-  operateUnit,
-  sendMessage,
-  readMessage,
-  changeState,
-  addActivityRecord,
-  saveTripSheet,
-  saveRefuel,
-  saveScan,
-  saveSignature,
-  saveDocument,
+/** Each action with its relative frequency. */
+const ACTION_WEIGHTS: [DriverAction, number][] = [
+  [advanceRoute, 3],
+  [saveScan, 3],
+  [operateUnit, 2],
+  [sendMessage, 2],
+  [changeState, 2],
+  [readMessage, 1],
+  [addActivityRecord, 1],
+  [saveTripSheet, 1],
+  [saveRefuel, 1],
+  [saveSignature, 1],
+  [saveDocument, 1],
 ];
+const ACTIONS = ACTION_WEIGHTS.flatMap(([action, weight]) =>
+  new Array<DriverAction>(weight).fill(action),
+);
 
 /** Returns `actionCount` actions, which cover every kind of write, in random order. */
 export function planActions(actionCount: number, random: SeededRandom) {
