@@ -17,7 +17,12 @@ const appProject = {
 
 const nodeProject = {
   displayName: 'node',
-  roots: ['<rootDir>/domain', '<rootDir>/backend', '<rootDir>/dev'],
+  roots: [
+    '<rootDir>/domain',
+    '<rootDir>/backend',
+    '<rootDir>/dev',
+    '<rootDir>/test',
+  ],
   testEnvironment: 'node',
   transform: {
     '\\.[jt]s$': [

@@ -7,7 +7,7 @@ import {
   messageDaySchema,
   messageSchema,
   profileSchema,
-  routeSchema,
+  routesResponseSchema,
   scanSchema,
   stateEntrySchema,
   tachoActivitySchema,
@@ -56,8 +56,9 @@ export const OPERATIONS: Record<string, Operation> = {
   },
 
   'GET /routes': {
-    summary: 'List open and recent routes',
-    result: routeSchema.array(),
+    summary:
+      'List open and recent routes, giving only the version of those in `known`',
+    result: routesResponseSchema,
   },
   'PATCH /routes/:id': { summary: 'Start a route', result: idResultSchema },
   'PUT /routes/:id/stop-order': {

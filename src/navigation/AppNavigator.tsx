@@ -61,17 +61,19 @@ const HEADER_CONTROLS = {
 
 export function AppNavigator(): ReactElement {
   const theme = useTheme();
-  const isSignedIn = useStore(
+  const activeDriverId = useStore(
     useStores().sync.sessions.store,
-    state => state.activeDriverId !== null,
+    state => state.activeDriverId,
   );
+  const isSignedIn = activeDriverId !== null;
   const containerProps = useNotificationTarget(isSignedIn);
   return (
     <HeaderControlsContext value={HEADER_CONTROLS}>
       <NavigationContainer {...containerProps} theme={toNavigationTheme(theme)}>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {isSignedIn ? (
-            <>
+            // The key closes the open screens when another driver becomes active, as after a revoked session.
+            <Stack.Group navigationKey={activeDriverId}>
               <Stack.Screen name="Home" component={HomeScreen} />
               <Stack.Screen name="Messages" component={MessagesScreen} />
               <Stack.Screen name="Routes" component={RoutesScreen} />
@@ -125,7 +127,7 @@ export function AppNavigator(): ReactElement {
               />
               <Stack.Screen name="Print" component={PrintScreen} />
               <Stack.Screen name="Printer" component={PrinterScreen} />
-            </>
+            </Stack.Group>
           ) : (
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}

@@ -21,6 +21,12 @@ export class FakeStorage implements KeyValueStorage {
     this.values.set(key, value);
   }
 
+  async setMany(entries: Record<string, string>) {
+    for (const [key, value] of Object.entries(entries)) {
+      await this.setItem(key, value);
+    }
+  }
+
   async removeMany(keys: string[]) {
     keys.forEach(key => this.values.delete(key));
   }

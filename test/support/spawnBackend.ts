@@ -41,8 +41,8 @@ export async function spawnBackend(
     processId: child.pid,
     /** Returns everything written to standard output and standard error so far. */
     getOutput: () => output,
-    async stopProcess() {
-      child.kill();
+    async stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       await closing;
     },
   };

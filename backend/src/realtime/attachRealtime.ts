@@ -68,11 +68,18 @@ export async function attachRealtime(
     }
   }
 
-  function forwardEvent({ room, event, ...message }: DatabaseEvent): void {
+  function forwardEvent({
+    room,
+    excludedRoom,
+    event,
+    ...message
+  }: DatabaseEvent): void {
     if (event === 'access:changed') {
       void resynchroniseSockets(io.sockets.adapter.rooms.get(room) ?? []);
     } else {
-      io.to(room).emit(event, message);
+      io.to(room)
+        .except(excludedRoom ?? [])
+        .emit(event, message);
     }
   }
 

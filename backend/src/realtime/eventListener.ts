@@ -10,6 +10,7 @@ const HEARTBEAT_INTERVAL_MS = 4_000;
 /** The payload that the SQL function `publish_event()` builds. */
 const databaseEventSchema = pushMessageSchema.extend({
   room: z.string(),
+  excludedRoom: z.string().optional(),
   event: z.enum([...PUSH_EVENT_NAMES, 'access:changed']),
 });
 export type DatabaseEvent = z.infer<typeof databaseEventSchema>;

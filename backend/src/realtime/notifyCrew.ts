@@ -4,7 +4,7 @@ import type { Caller } from '../services/accounts/callers';
 
 /**
  * Tells a co-driver's second device about a write, which triggers do not
- * publish for the backend. Call it after the commit.
+ * publish for the backend. The caller's own session gets no event. Call it after the commit.
  */
 export async function notifyCrew(
   database: Database,
@@ -12,7 +12,7 @@ export async function notifyCrew(
   collection: string,
 ): Promise<void> {
   if (caller.hasCoDriver) {
-    await sql`select publish_event('vehicle', ${caller.vehicleId}, ${collection})`.execute(
+    await sql`select publish_event('vehicle', ${caller.vehicleId}, ${collection}, source_session_id => ${caller.sessionId})`.execute(
       database,
     );
   }

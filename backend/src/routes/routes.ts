@@ -1,4 +1,5 @@
 import {
+  routeQuerySchema,
   routeUpdateSchema,
   stopOrderSchema,
   stopTaskUpdateSchema,
@@ -8,11 +9,20 @@ import type { Database } from '../database/connection';
 import { idParamsSchema, type Api } from '../http/api';
 import { notifyCrew } from '../realtime/notifyCrew';
 import { listRoutes } from '../services/routes/listRoutes';
+import { omitKnownRoutes } from '../services/routes/omitKnownRoutes';
 import { saveStopOrder, startRoute } from '../services/routes/routeWrites';
 import { updateStop, updateStopTask } from '../services/routes/stopWrites';
 
 export function registerRouteEndpoints(api: Api, database: Database): void {
-  api.get('/routes', ({ caller }) => listRoutes(database, caller));
+  api.get(
+    '/routes',
+    { schema: { querystring: routeQuerySchema } },
+    async ({ caller, query }) =>
+      omitKnownRoutes(
+        await listRoutes(database, caller),
+        query.known?.split(',') ?? [],
+      ),
+  );
 
   api.patch(
     '/routes/:id',

@@ -63,6 +63,8 @@ export const routeSchema = z.object({
   /** Sorted by `seq`. */
   stops: z.array(stopSchema),
   files: z.array(routeFileSchema),
+  /** A hash of a closed route's content. */
+  version: z.string().optional(),
 });
 export type Route = z.infer<typeof routeSchema>;
 

@@ -47,9 +47,11 @@ export class FuelHistory {
       if (!oldestRecord) {
         return { status: 'complete' };
       }
+      const monthStart = getMonthStart(oldestRecord.at, this.getTimeZone());
       return {
-        status: 'idle',
-        startAt: getMonthStart(oldestRecord.at, this.getTimeZone()),
+        // The API refuses a time before 1970.
+        status: Date.parse(monthStart) > 0 ? 'idle' : 'complete',
+        startAt: monthStart,
         records: page.reduce(applyFuelRecord, records),
       };
     });

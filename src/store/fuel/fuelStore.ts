@@ -91,6 +91,7 @@ export function createFuelStore(sync: SyncEngine): FuelStore {
     }
   });
   sessions.onCrewChange(() => history.resetPages());
+  sync.vehicle.onChange(() => history.resetPages());
 
   return {
     directives,
@@ -98,14 +99,17 @@ export function createFuelStore(sync: SyncEngine): FuelStore {
     history,
     selectWrites,
     addRecord: (record, file) =>
-      recordWrite.enqueueWrite({ operation: 'create', record }, { file }),
+      recordWrite.enqueueWrite(
+        { operation: 'create', record },
+        { file, driverId: record.driverId },
+      ),
     correctRecord(record, file) {
       const isConfirmed = listUnsentWrites(record.id).every(
         ({ payload }) => payload.operation === 'update',
       );
       return recordWrite.enqueueWrite(
         { operation: isConfirmed ? 'update' : 'upsert', record },
-        { file },
+        { file, driverId: record.driverId },
       );
     },
   };

@@ -89,7 +89,9 @@ export function createMessagesStore(sync: SyncEngine): MessagesStore {
     return sync.outbox.getItems().flatMap(item => {
       const write = messageKind.parseItem(item);
       const deliveryState = item.status === 'queued' ? 'queued' : 'failed';
-      return write ? { ...toMessage(write), deliveryState } : [];
+      return write && sync.vehicle.isOriginOf(write)
+        ? { ...toMessage(write), deliveryState }
+        : [];
     });
   }
 

@@ -106,10 +106,11 @@ export function createProofStore(
 
     saveDocumentPage(source, { createdAt, ...fields }) {
       const { fileName, mime, sizeBytes } = source;
+      const origin = sync.getWriteOrigin();
       return files.enqueueWithFile(source, file =>
         documentKind.enqueueWrite(
           { ...fields, fileName, mime, sizeBytes },
-          { file, createdAt },
+          { ...origin, file, createdAt },
         ),
       );
     },
@@ -123,8 +124,12 @@ export function createProofStore(
         fileName: 'signature.svg',
         mime: 'image/svg+xml',
       };
+      const origin = sync.getWriteOrigin();
       return files.enqueueWithFile(source, file =>
-        signatureKind.enqueueWrite({ ...target, ...fields }, { file }),
+        signatureKind.enqueueWrite(
+          { ...target, ...fields },
+          { ...origin, file },
+        ),
       );
     },
 

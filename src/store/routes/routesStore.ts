@@ -3,6 +3,8 @@ import {
   applyStopOrder,
   applyStopTaskUpdate,
   applyStopUpdate,
+  buildRoutesPath,
+  parseRoutesResponse,
   routeSchema,
   type Route,
   type Stop,
@@ -44,11 +46,13 @@ export function createRoutesStore(
   const stopUpdate = sync.addWriteKind(stopUpdateWrite);
   const stopTask = sync.addWriteKind(stopTaskWrite);
 
-  const collection = sync.addCollection({
+  const collection = sync.addCollection<Route[]>({
     name: 'routes',
     owner: 'vehicle',
+    hasMovableRecords: true,
     polling: 'urgent',
-    getPath: () => '/routes',
+    getPath: (_now, cachedRoutes) => buildRoutesPath(cachedRoutes),
+    parseResponse: parseRoutesResponse,
     schema: z.array(routeSchema),
     emptyData: [],
   });

@@ -76,6 +76,7 @@ function buildExamples(
     { endpoint: 'GET /me' },
 
     { endpoint: 'GET /routes' },
+    { endpoint: 'GET /routes', querystring: { known: 'q0N5Zl3xT8Aw' } },
     {
       endpoint: 'PATCH /routes/:id',
       params: { id: routeId },

@@ -4,13 +4,15 @@ language sql stable
 return current_setting('application_name') <> 'kilopost-backend';
 
 -- Sends an event to the sockets in a room. `room_kind` is vehicle, driver,
--- company or session. A null `room_id` sends nothing.
+-- company or session. A null `room_id` sends nothing. The sockets of
+-- `source_session_id` are skipped.
 create function publish_event(
   room_kind text,
   room_id uuid,
   collection text,
   event text default 'collection:changed',
-  record_id uuid default null
+  record_id uuid default null,
+  source_session_id uuid default null
 ) returns void language plpgsql as $$
 begin
   if room_id is not null then
@@ -18,7 +20,8 @@ begin
       'room', room_kind || ':' || room_id,
       'event', event,
       'collection', collection,
-      'id', record_id
+      'id', record_id,
+      'excludedRoom', 'session:' || source_session_id
     ))::text);
   end if;
 end $$;

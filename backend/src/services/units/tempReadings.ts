@@ -46,7 +46,8 @@ export async function listReadings(
         partition by date_trunc('minute', at), manual, is_valid order by celsius, at
       )
     )
-    select format_instant(at) as at, celsius::float8, manual from ranked
+    -- Without rounding, a value such as 1e-400 makes the cast fail.
+    select format_instant(at) as at, round(celsius, 6)::float8 as celsius, manual from ranked
     where manual or is_lowest or (is_highest and is_valid)
     order by ranked.at, manual, celsius`.execute(database);
   return rows;

@@ -16,8 +16,8 @@ const UNIT_COLUMNS = [
   'units.id',
   'units.kind',
   'units.number',
-  sql<number | null>`min_celsius::float8`.as('minCelsius'),
-  sql<number | null>`max_celsius::float8`.as('maxCelsius'),
+  sql<number | null>`round(min_celsius, 6)::float8`.as('minCelsius'),
+  sql<number | null>`round(max_celsius, 6)::float8`.as('maxCelsius'),
 ] as const;
 
 /**

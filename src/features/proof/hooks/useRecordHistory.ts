@@ -39,7 +39,7 @@ export function useRecordHistory<Item extends { id: string }>(
     setStatus('loading');
     try {
       const page = await api.fetchJson(
-        `${getPath(now)}?before=${before}`,
+        `${getPath(now, recentRecords)}?before=${before}`,
         schema,
       );
       // Sent recent records are kept too, because new ones can push them out of the cache.

@@ -11,4 +11,5 @@ export const errors = {
   odometer_too_high: 'Stav tachometru je vyšší než u následujícího tankování.',
   refuel_in_future: 'Datum a čas jsou v budoucnosti.',
   file_missing: 'Soubor už v tomto zařízení není.',
+  item_unreadable: 'Tento záznam je poškozený. Zadejte ho znovu.',
 };

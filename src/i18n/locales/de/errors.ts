@@ -13,4 +13,5 @@ export const errors = {
   odometer_too_high: 'Der Kilometerstand ist höher als bei der Tankung danach.',
   refuel_in_future: 'Datum und Uhrzeit liegen in der Zukunft.',
   file_missing: 'Die Datei ist nicht mehr auf diesem Gerät.',
+  item_unreadable: 'Dieser Eintrag ist beschädigt. Bitte neu eingeben.',
 };

@@ -12,4 +12,5 @@ export const errors = {
   odometer_too_high: 'The odometer reading is higher than at the refuel after.',
   refuel_in_future: 'The date and time are in the future.',
   file_missing: 'The file is no longer on this device.',
+  item_unreadable: 'This entry is damaged. Enter it again.',
 };

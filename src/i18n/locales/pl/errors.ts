@@ -11,4 +11,5 @@ export const errors = {
   odometer_too_high: 'Stan licznika jest wyższy niż przy następnym tankowaniu.',
   refuel_in_future: 'Data i godzina są w przyszłości.',
   file_missing: 'Pliku nie ma już na tym urządzeniu.',
+  item_unreadable: 'Ten wpis jest uszkodzony. Wprowadź go ponownie.',
 };
