@@ -285,7 +285,22 @@ describe('weekly rest', () => {
     ];
     expect(
       calculateAfter(steps, false, '2027-01-03T23:00:00Z').weeklyRestDueAt,
-    ).toBe('2027-01-18T00:00:00Z');
+    ).toBe('2027-01-17T23:59:00Z');
+  });
+
+  it('is not postponed by a second reduced rest in a row', () => {
+    // Reduced rests end on Sunday 10 and on Friday 15, so the week to Sunday 17 needs a regular one.
+    const steps = [
+      ...SIX_SHIFTS,
+      ['rest', 24 * HOUR],
+      ...Array(3).fill(SHIFT).flat(),
+      ['other_work', 13 * HOUR],
+      ['rest', 24 * HOUR],
+      ['driving', 60],
+    ];
+    expect(
+      calculateAfter(steps, false, '2027-01-03T23:00:00Z').weeklyRestDueAt,
+    ).toBe('2027-01-17T23:59:00Z');
   });
 
   it('must be regular after a reduced one', () => {

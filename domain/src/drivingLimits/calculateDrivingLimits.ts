@@ -1,5 +1,6 @@
-import { MINUTE_MS, toIsoString } from '../common';
-import { floorToMinutes } from '../workingTime';
+import { toIsoString } from '../common';
+import { ceilToMinutes, floorToMinutes } from '../workingTime';
+import { findFirstDeadline, type DeadlineReason } from './deadlines';
 import { evaluateRules, type RuleStates } from './evaluateRules';
 import {
   MAX_CONTINUOUS_DRIVING_MS,
@@ -9,7 +10,6 @@ import {
   MAX_WEEKLY_DRIVING_MS,
 } from './legalLimits';
 import { parseActivities, type Activity } from './parseActivities';
-import { getPermittedDrivingMs } from './permittedDriving';
 import { buildTimeline } from './timeline';
 import { getWeekStartMs, WEEK_MS } from './weeks';
 
@@ -53,17 +53,32 @@ export interface DrivingLimits {
 }
 
 /** Returns a driver's advisory position under the EU drivers' hours rules at `now`. */
-export function calculateDrivingLimits({
+export function calculateDrivingLimits(
+  input: DrivingLimitsInput,
+): DrivingLimits {
+  return summariseRuleStates(evaluateActivities(input));
+}
+
+/** Returns when and why a driver who drives from `now` must stop. `dueAt` is `now` once a limit is reached. */
+export function calculateDrivingDeadline(input: DrivingLimitsInput): {
+  dueAt: string;
+  reason: DeadlineReason;
+} {
+  const { dueAtMs, reason } = findFirstDeadline(evaluateActivities(input));
+  return { dueAt: formatTime(dueAtMs), reason };
+}
+
+function evaluateActivities({
   activities,
   now,
   multiManning,
-}: DrivingLimitsInput): DrivingLimits {
+}: DrivingLimitsInput): RuleStates {
   const nowMs = Date.parse(now);
   if (Number.isNaN(nowMs)) {
     throw new RangeError(`now must be an ISO time, received "${now}"`);
   }
   const timeline = buildTimeline(parseActivities(activities, nowMs), nowMs);
-  return summariseRuleStates(evaluateRules(timeline, multiManning));
+  return evaluateRules(timeline, multiManning);
 }
 
 export function summariseRuleStates(rules: RuleStates): DrivingLimits {
@@ -78,7 +93,9 @@ export function summariseRuleStates(rules: RuleStates): DrivingLimits {
   } = rules;
   const { periods, gaps, nowMs } = timeline;
   return {
-    permittedDrivingMin: Math.ceil(getPermittedDrivingMs(rules) / MINUTE_MS),
+    permittedDrivingMin: ceilToMinutes(
+      findFirstDeadline(rules).dueAtMs - nowMs,
+    ),
     continuousDrivingMin: floorToMinutes(breaks.drivingMs),
     timeUntilBreakMin: getRemainingMin(
       MAX_CONTINUOUS_DRIVING_MS,
@@ -109,7 +126,7 @@ export function summariseRuleStates(rules: RuleStates): DrivingLimits {
     weeklyRestDueAt: formatOptionalTime(weeklyRest.dueAtMs),
     requiredWeeklyRestMin: floorToMinutes(weeklyRest.requiredMs),
     restCompensations: weeklyRest.compensations.map(({ owedMs, dueAtMs }) => ({
-      owedMin: Math.ceil(owedMs / MINUTE_MS),
+      owedMin: ceilToMinutes(owedMs),
       dueAt: formatTime(dueAtMs),
     })),
     continuousWorkMin: floorToMinutes(work.continuousWorkMs),
@@ -117,7 +134,7 @@ export function summariseRuleStates(rules: RuleStates): DrivingLimits {
       MAX_CONTINUOUS_WORK_MS,
       work.continuousWorkMs,
     ),
-    owedWorkBreakMin: Math.ceil(work.owedBreakMs / MINUTE_MS),
+    owedWorkBreakMin: ceilToMinutes(work.owedBreakMs),
     weeklyWorkMin: floorToMinutes(work.weeklyWorkMs),
     dataEndAt: formatOptionalTime(periods.at(-1)?.endMs ?? null),
     hasShortHistory:

@@ -13,6 +13,8 @@ import type { DailyPeriod, Timeline } from './timeline';
 export interface DailyRestState {
   /** Reduced daily rests since the last weekly rest. */
   reducedRestCount: number;
+  /** The current daily period holds the 3-hour part of a split rest. */
+  hasFirstPart: boolean;
   /** The latest start of an 11-hour rest, or of a crew's 9-hour rest. Null once a running rest reaches 9 hours. */
   dueAtMs: number | null;
   /** The latest start of a 9-hour rest, for a lone driver who may take one. */
@@ -30,18 +32,29 @@ export function evaluateDailyRest(
   const reducedRestCount = countReducedRests(timeline, windowMs);
   const { currentDailyPeriod } = timeline;
   if (!currentDailyPeriod) {
-    return { reducedRestCount, dueAtMs: null, shortRestDueAtMs: null };
+    return {
+      reducedRestCount,
+      hasFirstPart: false,
+      dueAtMs: null,
+      shortRestDueAtMs: null,
+    };
   }
+  const hasFirstPart = hasFirstRestPart(currentDailyPeriod);
   const windowEndMs = currentDailyPeriod.startMs + windowMs;
   const latestStartMs = windowEndMs - REDUCED_DAILY_REST_MS;
   if (multiManning) {
-    return { reducedRestCount, dueAtMs: latestStartMs, shortRestDueAtMs: null };
+    return {
+      reducedRestCount,
+      hasFirstPart,
+      dueAtMs: latestStartMs,
+      shortRestDueAtMs: null,
+    };
   }
   const canTakeShortRest =
-    reducedRestCount < MAX_REDUCED_REST_COUNT ||
-    hasFirstRestPart(currentDailyPeriod);
+    reducedRestCount < MAX_REDUCED_REST_COUNT || hasFirstPart;
   return {
     reducedRestCount,
+    hasFirstPart,
     dueAtMs: windowEndMs - REGULAR_DAILY_REST_MS,
     shortRestDueAtMs: canTakeShortRest ? latestStartMs : null,
   };

@@ -11,8 +11,13 @@ import {
   summariseRuleStates,
   type DrivingLimits,
 } from './calculateDrivingLimits';
-import { evaluateRules, type RuleStates } from './evaluateRules';
+import {
+  evaluateRules,
+  evaluateRulesAt,
+  type RuleStates,
+} from './evaluateRules';
 import { MAX_CREW_JOIN_DELAY_MS } from './legalLimits';
+import { calculateRestProgress, type RestProgress } from './restProgress';
 import { buildTimeline } from './timeline';
 
 /** Three missed polls. */
@@ -33,6 +38,8 @@ export interface DriverStatus {
   periods: RecordedPeriod[];
   /** What the limits count at this moment. Null when nothing is recorded for it. */
   currentPeriod: RecordedPeriod | null;
+  /** Null unless the driver is resting. */
+  restProgress: RestProgress | null;
   tachoDataEndMs: number | null;
   hasFreshTachoData: boolean;
 }
@@ -56,15 +63,35 @@ export function calculateDriverStatus({
     Date.parse(crewSince) <= dailyStartMs + MAX_CREW_JOIN_DELAY_MS;
   const rules = evaluateRules(timeline, multiManning);
   const lastTachoPeriod = tachoPeriods.at(-1);
+  const currentPeriod = findPeriodAt(periods, nowMs) ?? null;
   return {
     rules,
     limits: summariseRuleStates(rules),
     periods,
-    currentPeriod: findPeriodAt(periods, nowMs) ?? null,
+    currentPeriod,
+    restProgress: findRestProgress(rules, currentPeriod),
     tachoDataEndMs: lastTachoPeriod
       ? Math.min(lastTachoPeriod.endMs, nowMs)
       : null,
     hasFreshTachoData:
       nowMs - (lastTachoPeriod?.endMs ?? -Infinity) <= MAX_FRESH_TACHO_AGE_MS,
   };
+}
+
+/** A rest that only the tachograph reports ends before the current time, and is followed up to the end of its data. */
+function findRestProgress(
+  rules: RuleStates,
+  currentPeriod: RecordedPeriod | null,
+): RestProgress | null {
+  if (currentPeriod) {
+    return currentPeriod.activity === 'rest'
+      ? calculateRestProgress(rules)
+      : null;
+  }
+  const { periods, nowMs } = rules.timeline;
+  const lastPeriod = periods.at(-1);
+  return lastPeriod?.activity === 'rest' &&
+    nowMs - lastPeriod.endMs <= MAX_FRESH_TACHO_AGE_MS
+    ? calculateRestProgress(evaluateRulesAt(rules, lastPeriod.endMs))
+    : null;
 }

@@ -1,7 +1,7 @@
 import { evaluateBreaks, type BreakState } from './breaks';
 import { evaluateDailyDriving, type DailyDrivingState } from './dailyDriving';
 import { evaluateDailyRest, type DailyRestState } from './dailyRest';
-import type { Timeline } from './timeline';
+import { buildTimeline, type Timeline } from './timeline';
 import {
   evaluateWeeklyDriving,
   type WeeklyDrivingState,
@@ -35,4 +35,12 @@ export function evaluateRules(
     weeklyRest: evaluateWeeklyRest(timeline),
     work: evaluateWorkLimits(timeline, multiManning),
   };
+}
+
+/** Returns the rules as they stood at the earlier time `timeMs`. */
+export function evaluateRulesAt(
+  { timeline, multiManning }: RuleStates,
+  timeMs: number,
+): RuleStates {
+  return evaluateRules(buildTimeline(timeline.periods, timeMs), multiManning);
 }

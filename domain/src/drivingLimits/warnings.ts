@@ -10,7 +10,7 @@ import { getWeekStartMs, WEEK_MS } from './weeks';
 
 export const BREAK_WARNING_LEAD_MS = 15 * MINUTE_MS;
 /** Tachograph data corrects taps by a few minutes, which must not repeat a warning. */
-const WARNING_HYSTERESIS_MS = 10 * MINUTE_MS;
+export const WARNING_HYSTERESIS_MS = 10 * MINUTE_MS;
 
 export const DRIVING_WARNING_KINDS = ['break', 'daily', 'weekly'] as const;
 export type DrivingWarningKind = (typeof DRIVING_WARNING_KINDS)[number];

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../common';
 import { getDurationMs, type TimeSpan } from '../workingTime';
 import {
   MAX_WEEKLY_REST_INTERVAL_MS,
@@ -11,6 +12,8 @@ import { getWeekStartMs, WEEK_MS } from './weeks';
 export interface WeeklyRestState {
   /** The latest start of the next weekly rest. Null once a running rest reaches 24 hours. */
   dueAtMs: number | null;
+  /** `dueAtMs` for a driver who ends any running rest now. */
+  nextDueAtMs: number;
   /** The minimum length of the running or next weekly rest: 45 hours after a reduced one. */
   requiredMs: number;
   /** Oldest first. */
@@ -31,16 +34,43 @@ export function evaluateWeeklyRest({
     previousRest && getDurationMs(previousRest) < REGULAR_WEEKLY_REST_MS;
   const dueAtMs = Math.min(
     lastEndMs + MAX_WEEKLY_REST_INTERVAL_MS,
-    findUncoveredWeekStartMs(weeklyRests, assumedRestEndMs) + WEEK_MS,
+    getLastMinuteMs(findUncoveredWeekStartMs(weeklyRests, assumedRestEndMs)),
+    findRegularRestDueAtMs(weeklyRests, assumedRestEndMs, nowMs),
   );
   return {
     dueAtMs: lastEndMs < nowMs ? dueAtMs : null,
+    nextDueAtMs: dueAtMs,
     requiredMs: wasReduced ? REGULAR_WEEKLY_REST_MS : REDUCED_WEEKLY_REST_MS,
     compensations: findOwedCompensations(
       rests.filter(rest => rest.endMs < nowMs),
       new Set(weeklyRests),
     ),
   };
+}
+
+/** A rest counts for a week only if it starts before that week ends. */
+function getLastMinuteMs(weekStartMs: number): number {
+  return weekStartMs + WEEK_MS - MINUTE_MS;
+}
+
+/**
+ * Art. 8(6): one of any two consecutive weeks needs a regular rest. Returns Infinity
+ * once both are over, because two reduced rests in a row can be legal abroad.
+ */
+function findRegularRestDueAtMs(
+  weeklyRests: TimeSpan[],
+  assumedRestEndMs: number,
+  nowMs: number,
+): number {
+  const lastRegularIndex = weeklyRests
+    .map(rest => getDurationMs(rest) >= REGULAR_WEEKLY_REST_MS)
+    .lastIndexOf(true);
+  const firstWeekStartMs = findUncoveredWeekStartMs(
+    weeklyRests.slice(0, lastRegularIndex + 1),
+    assumedRestEndMs,
+  );
+  const dueAtMs = getLastMinuteMs(firstWeekStartMs + WEEK_MS);
+  return dueAtMs >= nowMs ? dueAtMs : Infinity;
 }
 
 /**

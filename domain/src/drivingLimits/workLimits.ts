@@ -14,6 +14,8 @@ export interface WorkLimitState {
   /** Work since the last break of at least 15 minutes. */
   continuousWorkMs: number;
   dailyWorkMs: number;
+  /** The daily period's breaks of at least 15 minutes. */
+  takenBreakMs: number;
   /** The break time that `dailyWorkMs` requires and that has not been taken. */
   owedBreakMs: number;
   weeklyWorkMs: number;
@@ -42,10 +44,12 @@ export function evaluateWorkLimits(
   const requiredBreakMs =
     DAILY_WORK_BREAKS.find(({ aboveWorkMs }) => dailyWorkMs > aboveWorkMs)
       ?.breakMs ?? 0;
+  const takenBreakMs = sumDurationsMs(breaks);
   return {
     continuousWorkMs: sumWorkSince(breaks.at(-1)?.endMs ?? dailyStartMs),
     dailyWorkMs,
-    owedBreakMs: Math.max(0, requiredBreakMs - sumDurationsMs(breaks)),
+    takenBreakMs,
+    owedBreakMs: Math.max(0, requiredBreakMs - takenBreakMs),
     weeklyWorkMs: sumWorkSince(getWeekStartMs(nowMs)),
   };
 }

@@ -24,6 +24,10 @@ export function floorToMinutes(durationMs: number): number {
   return Math.floor(durationMs / MINUTE_MS);
 }
 
+export function ceilToMinutes(durationMs: number): number {
+  return Math.ceil(durationMs / MINUTE_MS);
+}
+
 export function isDrivingPeriod({ activity }: Period): boolean {
   return activity === 'driving';
 }

@@ -1,0 +1,2 @@
+export * from './arrivalEstimate';
+export * from './timeOnSite';
