@@ -63,3 +63,11 @@ export function buildUnitTables(
     readingsByUnitId: { [attachment.unit.id]: readings },
   };
 }
+
+/** Builds the tables for an attached unit that is set to 2 to 6 °C. */
+export function buildChillerTables(celsiusByTime: Record<string, number>) {
+  return buildUnitTables(
+    buildReadings(celsiusByTime),
+    buildAttachment({ unit: buildUnit({ minCelsius: 2, maxCelsius: 6 }) }),
+  );
+}

@@ -9,7 +9,7 @@ import type { LogSpan } from './temperaturePeriods';
 // Every list of readings in this module is sorted oldest first.
 
 /** A longer time without a valid reading is a gap. */
-const MAX_READING_INTERVAL_MS = 30 * MINUTE_MS;
+export const MAX_READING_INTERVAL_MS = 30 * MINUTE_MS;
 
 export interface TemperatureLog {
   period: LogSpan;
@@ -33,7 +33,9 @@ export interface ReadingGroup {
   maximum: number;
 }
 
-export function isFaultyReading({ celsius }: TempReading): boolean {
+export function isFaultyReading({
+  celsius,
+}: Pick<TempReading, 'celsius'>): boolean {
   return celsius < MIN_PLAUSIBLE_CELSIUS || celsius > MAX_PLAUSIBLE_CELSIUS;
 }
 

@@ -1,10 +1,14 @@
 import {
   getSpanMinuteCount,
+  type Excursion,
+  type LogSpan,
+  type TemperatureAlarm,
   type TemperatureLog,
   type Unit,
 } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/Formatter';
+import { joinParts } from '../../shared/utils/joinParts';
 
 const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
 
@@ -62,14 +66,54 @@ export class TemperatureTexts {
 
   /** "2 gaps, 3 h in total." */
   describeGaps({ gaps }: TemperatureLog): string {
-    const minuteCount = gaps.reduce(
-      (sum, gap) => sum + getSpanMinuteCount(gap),
-      0,
-    );
     return this.t('temperatures.gapNote', {
       count: gaps.length,
-      duration: this.formatter.formatDuration(minuteCount),
+      duration: this.formatTotalLength(gaps),
     });
+  }
+
+  /** "Out of range 2 times, 35 min in total." */
+  describeExcursions(excursions: Excursion[]): string {
+    return this.t('advice.temperature.excursionNote', {
+      count: excursions.length,
+      duration: this.formatTotalLength(excursions),
+    });
+  }
+
+  /** "25 min" or "25 min, ongoing" */
+  formatExcursionLength(excursion: Excursion): string {
+    return joinParts(
+      [
+        this.formatTotalLength([excursion]),
+        excursion.isOngoing && this.t('advice.temperature.ongoing'),
+      ],
+      ', ',
+    );
+  }
+
+  describeAlarm(
+    alarm: TemperatureAlarm,
+    now: string,
+  ): { title: string; text: string } {
+    const title = this.t(`advice.temperature.alarms.${alarm.kind}`, {
+      number: alarm.unit.number,
+    });
+    if (alarm.kind === 'silent') {
+      const time = this.formatter.formatShortTime(alarm.since, now);
+      return { title, text: this.t('advice.temperature.silentText', { time }) };
+    }
+    const text = this.t('advice.temperature.readingText', {
+      celsius: this.formatCelsius(alarm.reading.celsius),
+      time: this.formatter.formatShortTime(alarm.reading.at, now),
+      range: this.formatSetRange(alarm.unit),
+    });
+    return { title, text };
+  }
+
+  private formatTotalLength(spans: LogSpan[]): string {
+    return this.formatter.formatDuration(
+      spans.reduce((sum, span) => sum + getSpanMinuteCount(span), 0),
+    );
   }
 
   private formatValue(celsius: number): string {

@@ -1,6 +1,8 @@
 import {
+  findExcursions,
   groupReadings,
   isFaultyReading,
+  type LogSpan,
   type TemperatureLog,
   type Unit,
 } from '@kilopost/domain';
@@ -12,6 +14,8 @@ const MAX_STEP_COUNT = 4;
 const PADDING_CELSIUS = 0.3;
 /** Readings closer than this on screen are drawn as their lowest and highest. */
 const POINT_SPACING = 1;
+/** Keeps an excursion of one reading visible. */
+const MIN_BAND_WIDTH = 3;
 
 export interface PlotArea {
   left: number;
@@ -25,12 +29,19 @@ interface Point {
   y: number;
 }
 
+/** A time span, drawn over the plot's full height. */
+export interface Band {
+  x: number;
+  width: number;
+}
+
 export interface ChartGeometry {
   ticks: { celsius: number; y: number }[];
   limitYs: number[];
   /** An SVG path with one subpath for each run of readings, so that no line crosses a gap. */
   linePath: string;
-  gaps: { x: number; width: number }[];
+  gaps: Band[];
+  excursions: Band[];
   manualPoints: Point[];
   faultyXs: number[];
 }
@@ -61,6 +72,11 @@ export function buildChartGeometry(
       area.top + ((highestTick - celsius) / celsiusSpan) * area.height,
     );
 
+  const getBand = ({ from, to }: LogSpan): Band => ({
+    x: getX(from),
+    width: Math.max(MIN_BAND_WIDTH, getX(to) - getX(from)),
+  });
+
   const runs = log.runs.map(run =>
     groupReadings(run, msPerPoint * POINT_SPACING),
   );
@@ -72,10 +88,8 @@ export function buildChartGeometry(
     ticks: tickValues.map(celsius => ({ celsius, y: getY(celsius) })),
     limitYs: limits.map(getY),
     linePath: subpaths.join(''),
-    gaps: log.gaps.map(({ from, to }) => ({
-      x: getX(from),
-      width: getX(to) - getX(from),
-    })),
+    gaps: log.gaps.map(getBand),
+    excursions: findExcursions(log.readings, unit).map(getBand),
     manualPoints: runs
       .flat()
       .filter(({ kind }) => kind === 'manual')

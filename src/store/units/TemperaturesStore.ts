@@ -15,6 +15,7 @@ import {
   type CollectionView,
 } from '../../sync/collections/collectionDefinition';
 import type { WriteKind } from '../../sync/outbox/WriteKind';
+import type { StoredValue } from '../../sync/storage/StoredValue';
 import type { SyncEngine } from '../../sync/SyncEngine';
 import {
   listReadingSegments,
@@ -35,6 +36,8 @@ export class TemperaturesStore {
   readonly store = createStore<
     Record<string, CollectionView<TempReading[]> | undefined>
   >(() => ({}));
+  /** By alarm id, the ISO time of the last reading that its announcement covered. */
+  readonly alarmTimes: StoredValue<Record<string, string>>;
   private segments: ReadingSegment[] = [];
   private readonly collectionsByName = new Map<
     string,
@@ -47,6 +50,12 @@ export class TemperaturesStore {
     private readonly units: UnitsStore,
   ) {
     this.readingWrite = sync.addWriteKind(manualReadingWrite);
+    this.alarmTimes = sync.addStoredValue({
+      key: 'temperatureAlarmTimes',
+      schema: z.record(z.string(), z.string()),
+      initialValue: {},
+      lifetime: 'signIn',
+    });
   }
 
   addReading(unit: Unit, celsius: number): Promise<string> {

@@ -1,5 +1,7 @@
 import {
+  getDeviation,
   getReadingKind,
+  getTimeOnSiteMin,
   parseSignaturePath,
   type PrintBlock,
   type Route,
@@ -80,11 +82,10 @@ export function buildHandoverBlocks(
   ];
 }
 
-function buildProgress(
-  context: PaperContext,
-  { arrivedAt, doneAt, skippedAt, skipReason }: Stop,
-): PrintBlock[] {
-  const { t } = context;
+function buildProgress(context: PaperContext, stop: Stop): PrintBlock[] {
+  const { t, formatter, now } = context;
+  const { arrivedAt, doneAt, skippedAt, skipReason } = stop;
+  const onSiteMin = getTimeOnSiteMin(stop, now);
   return [
     ...buildPair(
       t('paper.handover.arrived'),
@@ -97,6 +98,10 @@ function buildProgress(
     ...buildPair(
       t('paper.handover.skipped'),
       skippedAt && formatPaperTime(context, skippedAt),
+    ),
+    ...buildPair(
+      t('advice.onSite.label'),
+      onSiteMin === null ? null : formatter.formatDuration(onSiteMin),
     ),
     ...buildPair(t('paper.handover.reason'), skipReason),
   ];
@@ -125,11 +130,12 @@ function buildScans(context: PaperContext, { scans }: Stop): PrintBlock[] {
 
 function buildTemperature(
   context: PaperContext,
-  { number }: Unit,
+  unit: Unit,
   reading: TempReading,
 ): PrintBlock[] {
   const { t, temperatureTexts } = context;
   const kind = getReadingKind(reading);
+  const deviation = getDeviation(reading.celsius, unit);
   const value =
     kind === 'faulty'
       ? t('temperatures.sensorFault')
@@ -137,11 +143,15 @@ function buildTemperature(
           [
             temperatureTexts.formatCelsius(reading.celsius),
             kind === 'manual' && t('temperatures.kinds.manual'),
+            deviation && t(`advice.temperature.deviations.${deviation}`),
           ],
           ', ',
         );
   return [
-    ...buildPair(t('paper.handover.temperature', { number }), value),
+    ...buildPair(
+      t('paper.handover.temperature', { number: unit.number }),
+      value,
+    ),
     ...buildPair(
       t('paper.handover.measured'),
       formatPaperTime(context, reading.at),

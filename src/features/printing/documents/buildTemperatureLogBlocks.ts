@@ -1,7 +1,10 @@
 import {
+  findExcursions,
+  getDeviation,
   getReadingKind,
   getSpanMinuteCount,
   groupReadings,
+  hasSetRange,
   MINUTE_MS,
   type PrintBlock,
   type ReadingGroup,
@@ -23,6 +26,7 @@ const MAX_ROW_COUNT = 100;
 const ROW_INTERVALS_MIN = [5, 10, 15, 30, 60];
 const MAX_ROW_INTERVAL_MIN = 120;
 const MAX_GAP_COUNT = 20;
+const MAX_EXCURSION_COUNT = 20;
 
 interface TemperatureLogSubject {
   unit: Unit;
@@ -61,8 +65,9 @@ export function buildTemperatureLogBlocks(
         : [{ kind: 'heading', text: t('paper.temperatureLog.incomplete') }],
     ),
     ...buildSection(buildStatistics(context, log)),
+    ...buildSection(buildExcursions(context, unit, log)),
     ...buildSection(buildGaps(context, log)),
-    ...buildSection(buildReadings(context, log)),
+    ...buildSection(buildReadings(context, unit, log)),
     ...buildSection([
       ...buildPair(t('paper.driver'), context.driverName),
       ...buildPair(t('paper.issued'), formatPaperTime(context, context.now)),
@@ -106,6 +111,32 @@ function buildStatistics(
     : blocks;
 }
 
+function buildExcursions(
+  context: PaperContext,
+  unit: Unit,
+  log: TemperatureLog,
+): PrintBlock[] {
+  if (!hasSetRange(unit) || !log.statistics) {
+    return [];
+  }
+  const { temperatureTexts } = context;
+  const excursions = findExcursions(log.readings, unit);
+  return [
+    { kind: 'heading', text: temperatureTexts.describeExcursions(excursions) },
+    ...buildList(context, excursions, MAX_EXCURSION_COUNT, excursion => ({
+      kind: 'pair',
+      label: formatPaperTime(context, excursion.from),
+      value: joinParts(
+        [
+          temperatureTexts.formatCelsius(excursion.peakCelsius),
+          temperatureTexts.formatExcursionLength(excursion),
+        ],
+        ', ',
+      ),
+    })),
+  ];
+}
+
 function buildGaps(context: PaperContext, log: TemperatureLog): PrintBlock[] {
   return [
     { kind: 'heading', text: context.temperatureTexts.describeGaps(log) },
@@ -120,11 +151,13 @@ function buildGaps(context: PaperContext, log: TemperatureLog): PrintBlock[] {
 /** Lists every reading when they are few, and otherwise each interval's extremes. */
 function buildReadings(
   context: PaperContext,
+  unit: Unit,
   { readings, period }: TemperatureLog,
 ): PrintBlock[] {
   if (readings.length <= MAX_ROW_COUNT) {
     return buildRows(
       context,
+      unit,
       readings.map(reading => ({
         at: reading.at,
         kind: getReadingKind(reading),
@@ -143,13 +176,18 @@ function buildReadings(
       kind: 'paragraph',
       text: context.t('paper.temperatureLog.condensed', { duration }),
     },
-    ...buildRows(context, groupReadings(readings, intervalMin * MINUTE_MS)),
+    ...buildRows(
+      context,
+      unit,
+      groupReadings(readings, intervalMin * MINUTE_MS),
+    ),
   ];
 }
 
 /** A heading starts each day, and each UTC offset, because an hour repeats when summer time ends. */
 function buildRows(
   { t, formatter, temperatureTexts }: PaperContext,
+  unit: Unit,
   groups: ReadingGroup[],
 ): PrintBlock[] {
   const blocks: PrintBlock[] = [];
@@ -161,12 +199,15 @@ function buildRows(
       blocks.push({ kind: 'heading', text: heading });
       previousHeading = heading;
     }
+    const deviation =
+      getDeviation(group.maximum, unit) ?? getDeviation(group.minimum, unit);
     blocks.push({
       kind: 'pair',
       label: joinParts(
         [
           time.format('HH:mm'),
           group.kind !== 'sensor' && t(`temperatures.kinds.${group.kind}`),
+          deviation && t(`advice.temperature.deviations.${deviation}`),
         ],
         ' ',
       ),

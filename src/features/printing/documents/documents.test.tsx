@@ -1,6 +1,7 @@
 import { buildRoute, buildTask } from '../../../../test/builders/routes';
 import {
   buildAttachment,
+  buildChillerTables,
   buildReadings,
   buildReadingSeries,
   buildUnitTables,
@@ -80,6 +81,7 @@ describe('the handover', () => {
       'Driver                 Jan Novák',
       'Arrived         2027-01-08 09:34',
       'Departed        2027-01-08 10:00',
+      'Time on site              26 min',
       '--------------------------------',
       '[x] Check the seal',
       '[ ] Return pallets',
@@ -202,5 +204,19 @@ describe('the temperature log', () => {
     );
 
     expect(text).toMatch(/Some may be missing[^]*10:30 +4.0 °C/);
+  });
+});
+
+describe('an excursion in the temperature log', () => {
+  it.each([
+    ['is listed with its peak and length', /2027-01-08 10:10 +9.0 °C, 20 min/],
+    ['marks its readings', /10:10 Too warm +7.0 °C/],
+  ])('%s', async (_name, expectedLine) => {
+    const { text } = await printDocument(
+      'Temperature log',
+      buildChillerTables({ '09:00': 4, '09:10': 7, '09:20': 9, '09:30': 5 }),
+    );
+
+    expect(text).toMatch(expectedLine);
   });
 });

@@ -1,4 +1,4 @@
-import type { TemperatureLog, Unit } from '@kilopost/domain';
+import { hasSetRange, type TemperatureLog, type Unit } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,19 +11,27 @@ import type { IconName } from '../../../shared/types/icons';
 export function ChartLegend({
   log,
   unit,
+  hasExcursions,
 }: {
   log: TemperatureLog;
   unit: Unit;
+  hasExcursions: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const hasSetRange = unit.minCelsius !== null || unit.maxCelsius !== null;
   return (
     <View style={styles.legend}>
-      {hasSetRange && (
+      {hasSetRange(unit) && (
         <LegendEntry
           tone="success"
           icon="dots-horizontal"
           text={t('temperatures.setRange')}
+        />
+      )}
+      {hasExcursions && (
+        <LegendEntry
+          tone="danger"
+          icon="square"
+          text={t('advice.temperature.outOfRange')}
         />
       )}
       {log.gaps.length > 0 && (

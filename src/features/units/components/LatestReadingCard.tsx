@@ -1,4 +1,5 @@
 import {
+  getDeviation,
   getReadingKind,
   isReadingGap,
   type TempReading,
@@ -29,6 +30,7 @@ export function LatestReadingCard({
   const texts = useTemperatureTexts();
   const kind = getReadingKind(reading);
   const celsiusText = texts.formatCelsius(reading.celsius);
+  const deviation = getDeviation(reading.celsius, unit);
   const range = texts.formatSetRange(unit);
   return (
     <Card style={styles.card}>
@@ -47,12 +49,17 @@ export function LatestReadingCard({
           {t('temperatures.sensorFault')}
         </AppText>
       ) : (
-        <AppText variant="display" isTabular>
+        <AppText
+          variant="display"
+          color={deviation ? 'danger' : 'text'}
+          isTabular
+        >
           {celsiusText}
         </AppText>
       )}
       <AppText color="textSecondary">
         {joinParts([
+          deviation && t(`advice.temperature.deviations.${deviation}`),
           kind === 'faulty' ? celsiusText : t(`temperatures.kinds.${kind}`),
           range && t('temperatures.keepAt', { range }),
         ])}

@@ -1,20 +1,30 @@
-import { isFaultyReading, type TempReading } from '@kilopost/domain';
+import {
+  getDeviation,
+  isFaultyReading,
+  type TempReading,
+  type Unit,
+} from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { RowGroup } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Row';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { SPACING } from '../../../shared/theme';
 import { useTemperatureTexts } from '../hooks/useTemperatureTexts';
+import { DeviationChip } from './DeviationChip';
 
 const SHOWN_READING_COUNT = 12;
 
 export function RecentReadingList({
+  unit,
   readings,
   now,
 }: {
+  unit: Unit;
   readings: TempReading[];
   now: string;
 }): ReactElement {
@@ -35,20 +45,25 @@ export function RecentReadingList({
             title={texts.formatCelsius(reading.celsius)}
             trailing={
               <>
-                {reading.manual && (
-                  <Chip
-                    tone="otherWork"
-                    icon="pencil"
-                    text={t('temperatures.kinds.manual')}
+                <View style={styles.chips}>
+                  <DeviationChip
+                    deviation={getDeviation(reading.celsius, unit)}
                   />
-                )}
-                {isFaultyReading(reading) && (
-                  <Chip
-                    tone="danger"
-                    icon="close"
-                    text={t('temperatures.kinds.faulty')}
-                  />
-                )}
+                  {reading.manual && (
+                    <Chip
+                      tone="otherWork"
+                      icon="pencil"
+                      text={t('temperatures.kinds.manual')}
+                    />
+                  )}
+                  {isFaultyReading(reading) && (
+                    <Chip
+                      tone="danger"
+                      icon="close"
+                      text={t('temperatures.kinds.faulty')}
+                    />
+                  )}
+                </View>
                 <AppText color="textSecondary" isTabular>
                   {formatter.formatShortTime(reading.at, now)}
                 </AppText>
@@ -60,3 +75,7 @@ export function RecentReadingList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { alignItems: 'flex-end', gap: SPACING.xs },
+});

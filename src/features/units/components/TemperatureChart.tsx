@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { getTint, SPACING, TYPOGRAPHY, useTheme } from '../../../shared/theme';
-import { buildChartGeometry } from '../buildChartGeometry';
+import { buildChartGeometry, type Band } from '../buildChartGeometry';
 import { useTemperatureTexts } from '../hooks/useTemperatureTexts';
 
 const PLOT = { left: 36, top: 8, height: 150 };
@@ -15,6 +15,7 @@ const CHART_HEIGHT = PLOT_BOTTOM + TIME_AXIS_HEIGHT;
 /** Until the first layout has measured the real one. */
 const INITIAL_WIDTH = 300;
 const MARK_RADIUS = 4;
+const EXCURSION_OPACITY = 0.4;
 
 interface TemperatureChartProps {
   log: TemperatureLog;
@@ -52,9 +53,6 @@ export function TemperatureChart({
     fontSize: TYPOGRAPHY.label.fontSize,
   };
   const timeLabelProps = { ...labelProps, y: CHART_HEIGHT - SPACING.xs };
-  const gapPath = geometry.gaps
-    .map(gap => `M${gap.x} ${PLOT.top}h${gap.width}V${PLOT_BOTTOM}H${gap.x}Z`)
-    .join('');
   return (
     <View
       accessible
@@ -66,7 +64,12 @@ export function TemperatureChart({
       }
     >
       <Svg width={width} height={CHART_HEIGHT}>
-        <Path d={gapPath} fill={getTint(colors.warning)} />
+        <Path d={buildBandPath(geometry.gaps)} fill={getTint(colors.warning)} />
+        <Path
+          d={buildBandPath(geometry.excursions)}
+          fill={colors.danger}
+          fillOpacity={EXCURSION_OPACITY}
+        />
         {geometry.ticks.map(({ celsius, y }) => (
           <Fragment key={celsius}>
             <Line
@@ -137,6 +140,12 @@ export function TemperatureChart({
       </Svg>
     </View>
   );
+}
+
+function buildBandPath(bands: Band[]): string {
+  return bands
+    .map(({ x, width }) => `M${x} ${PLOT.top}h${width}V${PLOT_BOTTOM}H${x}Z`)
+    .join('');
 }
 
 /** A cross on the time axis. */

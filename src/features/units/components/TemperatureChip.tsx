@@ -1,7 +1,9 @@
 import {
   findLatestReading,
+  getDeviation,
   isFaultyReading,
   isReadingGap,
+  type Unit,
 } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +14,11 @@ import { useReadings } from '../hooks/useReadings';
 import { useTemperatureTexts } from '../hooks/useTemperatureTexts';
 
 /** A unit's latest temperature. An old one shows its age. */
-export function TemperatureChip({
-  unitId,
-}: {
-  unitId: string;
-}): ReactElement | null {
+export function TemperatureChip({ unit }: { unit: Unit }): ReactElement | null {
   const { t } = useTranslation();
   const texts = useTemperatureTexts();
   const now = useLogTime();
-  const reading = findLatestReading(useReadings(unitId).data, now);
+  const reading = findLatestReading(useReadings(unit.id).data, now);
   if (!reading) {
     return null;
   }
@@ -34,7 +32,11 @@ export function TemperatureChip({
     );
   }
   const celsiusText = texts.formatCelsius(reading.celsius);
-  return isReadingGap(reading.at, now) ? (
+  const isOld = isReadingGap(reading.at, now);
+  if (!isOld && getDeviation(reading.celsius, unit)) {
+    return <Chip tone="danger" icon="thermometer-alert" text={celsiusText} />;
+  }
+  return isOld ? (
     <Chip
       tone="warning"
       icon="clock-outline"

@@ -1,5 +1,7 @@
 import {
   buildTemperatureLog,
+  findExcursions,
+  hasSetRange,
   listLogPeriods,
   type LogPeriod,
   type TempReading,
@@ -15,6 +17,7 @@ import { Tabs } from '../../../shared/components/Tabs';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useTemperatureTexts } from '../hooks/useTemperatureTexts';
 import { ChartLegend } from './ChartLegend';
+import { ExcursionList } from './ExcursionList';
 import { TemperatureChart } from './TemperatureChart';
 
 const STATISTIC_NAMES = ['minimum', 'mean', 'maximum'] as const;
@@ -42,6 +45,10 @@ export function TemperatureHistory({
   const log = useMemo(
     () => buildTemperatureLog(readings, period),
     [period, readings],
+  );
+  const excursions = useMemo(
+    () => findExcursions(log.readings, attachment.unit),
+    [attachment, log],
   );
   const { statistics, faultyCount } = log;
   return (
@@ -74,10 +81,16 @@ export function TemperatureHistory({
             unit={attachment.unit}
             now={now}
           />
-          <ChartLegend log={log} unit={attachment.unit} />
+          <ChartLegend
+            log={log}
+            unit={attachment.unit}
+            hasExcursions={excursions.length > 0}
+          />
           <AppText variant="caption" color="textSecondary">
             {joinParts(
               [
+                hasSetRange(attachment.unit) &&
+                  texts.describeExcursions(excursions),
                 texts.describeGaps(log),
                 faultyCount > 0 &&
                   t('temperatures.faultyNote', { count: faultyCount }),
@@ -92,6 +105,9 @@ export function TemperatureHistory({
             {t('temperatures.emptyPeriod')}
           </AppText>
         </Card>
+      )}
+      {excursions.length > 0 && (
+        <ExcursionList excursions={excursions} now={now} />
       )}
     </>
   );

@@ -56,7 +56,7 @@ export function UnitCard({
                 text={t('units.unconfirmed')}
               />
             ) : (
-              <TemperatureChip unitId={unit.id} />
+              <TemperatureChip unit={unit} />
             )}
           </View>
           <AppText variant="caption" color="textSecondary">

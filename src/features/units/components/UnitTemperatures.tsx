@@ -57,7 +57,11 @@ export function UnitTemperatures({
             now={now}
           />
           {!isWide && history}
-          <RecentReadingList readings={readings.data} now={now} />
+          <RecentReadingList
+            unit={attachment.unit}
+            readings={readings.data}
+            now={now}
+          />
         </View>
         {isWide && <View style={styles.historyColumn}>{history}</View>}
       </View>
