@@ -1,14 +1,11 @@
-import {
-  DRIVING_WARNING_KINDS,
-  getDrivingWarningState,
-  MINUTE_MS,
-  SECOND_MS,
-  toIsoString,
-  type DrivingWarningKind,
-} from '@kilopost/domain';
+import { MINUTE_MS, SECOND_MS, toIsoString } from '@kilopost/domain';
 import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { AppStores } from '../../store/createAppStores';
-import { buildDrivingWarning } from './buildDrivingWarning';
+import {
+  buildWarningAnnouncement,
+  DRIVING_WARNINGS,
+  type DrivingWarning,
+} from './drivingWarnings';
 
 /** Gives a running app the time to speak first, and to cancel the system's notification. */
 const NOTIFICATION_DELAY_MS = 10 * SECOND_MS;
@@ -23,22 +20,22 @@ export function startDrivingWarnings({
   workingTime,
 }: AppStores): Unsubscribe {
   const { stateLog, tachoLog, warningTimes } = workingTime;
-  const scheduledTimes = new Map<DrivingWarningKind, number>();
+  const scheduledTimes = new Map<DrivingWarning, number>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isRefreshing = false;
 
   /** A `dueAtMs` of Infinity cancels the notification. */
-  function scheduleWarning(kind: DrivingWarningKind, dueAtMs: number): void {
-    if (scheduledTimes.get(kind) === dueAtMs) {
+  function scheduleWarning(warning: DrivingWarning, dueAtMs: number): void {
+    if (scheduledTimes.get(warning) === dueAtMs) {
       return;
     }
-    scheduledTimes.set(kind, dueAtMs);
-    const warning = buildDrivingWarning(i18n.t, kind);
+    scheduledTimes.set(warning, dueAtMs);
+    const announcement = buildWarningAnnouncement(warning, i18n.t);
     if (dueAtMs === Infinity) {
-      announcer.cancelScheduled(warning.id);
+      announcer.cancelScheduled(announcement.id);
     } else {
       announcer.scheduleNotification(
-        warning,
+        announcement,
         toIsoString(dueAtMs + NOTIFICATION_DELAY_MS),
       );
     }
@@ -58,22 +55,19 @@ export function startDrivingWarnings({
     let nextCheckMs = nowMs + MINUTE_MS;
     let needsRefresh = false;
 
-    for (const kind of DRIVING_WARNING_KINDS) {
-      const key = `${sync.sessions.getActiveDriverId()}:${kind}`;
+    for (const warning of DRIVING_WARNINGS) {
+      const key = `${sync.sessions.getActiveDriverId()}:${warning.kind}`;
       const announcedAtMs = warningTimes.getValue()[key];
-      const warning = getDrivingWarningState(kind, status, announcedAtMs);
-      const dueAtMs =
-        warning.status === 'upcoming' ? warning.dueAtMs : Infinity;
-      scheduleWarning(kind, dueAtMs);
+      const state = warning.getState(status, announcedAtMs);
+      const dueAtMs = state.status === 'upcoming' ? state.dueAtMs : Infinity;
+      scheduleWarning(warning, dueAtMs);
       nextCheckMs = Math.min(nextCheckMs, dueAtMs);
-      if (warning.status === 'due' && canAnnounce) {
+      if (state.status === 'due' && canAnnounce) {
         setWarningTime(key, nowMs);
-        announcer.announce(
-          buildDrivingWarning(i18n.t, kind, status.limits.timeUntilBreakMin),
-        );
-      } else if (warning.status === 'due') {
+        announcer.announce(buildWarningAnnouncement(warning, i18n.t, status));
+      } else if (state.status === 'due') {
         needsRefresh = true;
-      } else if (warning.status !== 'announced' && announcedAtMs && isLoaded) {
+      } else if (state.status !== 'announced' && announcedAtMs && isLoaded) {
         setWarningTime(key, undefined);
       }
     }

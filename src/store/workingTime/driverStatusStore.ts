@@ -1,6 +1,7 @@
 import {
   calculateDriverStatus,
   SECOND_MS,
+  toIsoString,
   type DriverStatus,
   type DriverStatusInput,
 } from '@kilopost/domain';
@@ -16,19 +17,21 @@ export interface DriverStatusStore {
   calculateStatus: () => DriverStatus;
   /** Reuses a result of the last second while the data is unchanged, so that a tap costs one calculation. */
   getRecentStatus: () => DriverStatus;
+  /** Returns the limits of the other signed-in driver at `timeMs`, or null without one. */
+  calculateCoDriverStatus: (timeMs: number) => DriverStatus | null;
 }
 
 export function createDriverStatusStore(
-  { clock }: SyncEngine,
+  { clock, sessions }: SyncEngine,
   { stateLog, tachoLog }: WorkingTimeStore,
   crew: CrewStore,
 ): DriverStatusStore {
   let latest: { sources: Sources; status: DriverStatus } | undefined;
 
-  function getSources(): Sources {
+  function getSources(driverId?: string): Sources {
     return {
-      entries: stateLog.getView().data,
-      tachoActivities: tachoLog.getView().data,
+      entries: stateLog.getView(driverId).data,
+      tachoActivities: tachoLog.getView(driverId).data,
       crewSince: crew.getCrewSince(),
     };
   }
@@ -49,5 +52,17 @@ export function createDriverStatusStore(
     return Math.abs(ageMs) < SECOND_MS ? latest.status : calculateStatus();
   }
 
-  return { calculateStatus, getRecentStatus };
+  function calculateCoDriverStatus(timeMs: number): DriverStatus | null {
+    const coDriverId = sessions
+      .getDriverIds()
+      .find(driverId => driverId !== sessions.getActiveDriverId());
+    return coDriverId
+      ? calculateDriverStatus({
+          ...getSources(coDriverId),
+          now: toIsoString(timeMs),
+        })
+      : null;
+  }
+
+  return { calculateStatus, getRecentStatus, calculateCoDriverStatus };
 }

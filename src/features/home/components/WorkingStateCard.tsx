@@ -24,6 +24,7 @@ import {
   LimitRings,
 } from '../../tachograph/components/LimitRings';
 import { describeDataSource } from '../../tachograph/describeDataSource';
+import { DrivingAdvice } from '../../workingState/components/DrivingAdvice';
 import { RunningTime } from '../../workingState/components/RunningTime';
 import { TachographMismatchBanner } from '../../workingState/components/TachographMismatchBanner';
 import { useStatePeriods } from '../../workingState/hooks/useStatePeriods';
@@ -48,7 +49,7 @@ export function WorkingStateCard({
       })
     : t('workingState.none.text');
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable
         label={joinParts([t('workingState.title'), title, detail], ', ')}
         onPress={() => navigation.navigate('WorkingState')}
@@ -77,10 +78,15 @@ export function WorkingStateCard({
       >
         <LimitRings limits={status?.limits} />
       </Touchable>
-      {status && !status.hasFreshTachoData && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {describeDataSource(t, formatter, status)}
-        </AppText>
+      {status && (
+        <View>
+          <DrivingAdvice status={status} isCentered />
+          {!status.hasFreshTachoData && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {describeDataSource(t, formatter, status)}
+            </AppText>
+          )}
+        </View>
       )}
       <TachographMismatchBanner
         status={status}
@@ -91,6 +97,7 @@ export function WorkingStateCard({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   header: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',

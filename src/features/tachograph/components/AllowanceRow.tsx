@@ -7,16 +7,12 @@ import {
 } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import {
-  createThemedStyles,
-  RADIUS,
-  SPACING,
-  useTheme,
-} from '../../../shared/theme';
+import { SPACING } from '../../../shared/theme';
 import { useNow } from '../../../store/hooks/useNow';
 import { LIMIT_TONES } from '../../workingState/limitTones';
 
@@ -31,7 +27,6 @@ export function AllowanceRow({
   value,
   level = 'normal',
 }: AllowanceRowProps): ReactElement {
-  const styles = useStyles();
   const tone = level === 'normal' ? undefined : LIMIT_TONES[level];
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.row}>
@@ -66,8 +61,6 @@ export function UsageRow({
   limitMs,
 }: UsageRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
   const formatter = useFormatter();
   const limitMin = floorToMinutes(limitMs);
   const level = getLimitLevel(kind, limitMin - usedMin);
@@ -78,14 +71,7 @@ export function UsageRow({
   return (
     <View style={styles.usage}>
       <AllowanceRow label={label} value={value} level={level} />
-      <View style={styles.track}>
-        <View
-          style={{
-            width: `${Math.min(100, (100 * usedMin) / limitMin)}%`,
-            backgroundColor: colors[LIMIT_TONES[level]],
-          }}
-        />
-      </View>
+      <ProgressBar fraction={usedMin / limitMin} tone={LIMIT_TONES[level]} />
     </View>
   );
 }
@@ -117,15 +103,8 @@ export function DeadlineRow({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
   usage: { gap: SPACING.sm },
-  track: {
-    height: SPACING.sm,
-    flexDirection: 'row',
-    borderRadius: RADIUS.round,
-    overflow: 'hidden',
-    backgroundColor: colors.surfaceRaised,
-  },
-}));
+});

@@ -15,6 +15,7 @@ import { SPACING } from '../../../shared/theme';
 import { useDriverStatus } from '../hooks/useDriverStatus';
 import { LIMIT_TONES } from '../limitTones';
 import { DayStrip } from './DayStrip';
+import { RestProgressView } from './RestProgressView';
 import { RunningTime } from './RunningTime';
 import { TachographMismatchBanner } from './TachographMismatchBanner';
 
@@ -49,6 +50,7 @@ export function CurrentStateCard({
           <View style={styles.timeRow}>
             <RunningTime startMs={currentPeriod.startMs} hasSeconds />
             {status &&
+              !status.restProgress &&
               (currentPeriod.activity === 'driving' ||
                 status.limits.continuousDrivingMin > 0) && (
                 <BreakChip
@@ -63,7 +65,14 @@ export function CurrentStateCard({
           <AppText color="textSecondary">{t('workingState.none.text')}</AppText>
         </View>
       )}
-      <DayStrip periods={todayPeriods} daySpan={todaySpan} />
+      {status?.restProgress ? (
+        <RestProgressView
+          progress={status.restProgress}
+          nowMs={status.rules.timeline.nowMs}
+        />
+      ) : (
+        <DayStrip periods={todayPeriods} daySpan={todaySpan} />
+      )}
       <TachographMismatchBanner
         status={status}
         loggedState={currentPeriod?.activity}

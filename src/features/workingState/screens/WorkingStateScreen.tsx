@@ -5,8 +5,6 @@ import {
   getDaySpan,
   joinPeriods,
   sumStateTotals,
-  type StateTotals,
-  type WorkingState,
 } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +14,6 @@ import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { SplitLayout } from '../../../shared/components/SplitLayout';
 import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
-import { useSave } from '../../../shared/hooks/useSave';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useNow } from '../../../store/hooks/useNow';
 import {
@@ -27,7 +24,7 @@ import { useStores } from '../../../store/hooks/useStores';
 import { AddRecordButton } from '../components/AddRecordButton';
 import { CurrentStateCard } from '../components/CurrentStateCard';
 import { PeriodList } from '../components/PeriodList';
-import { StateButtons } from '../components/StateButtons';
+import { StateChanger } from '../components/StateChanger';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useStatePeriods } from '../hooks/useStatePeriods';
 
@@ -95,24 +92,5 @@ export function WorkingStateScreen(): ReactElement {
         }
       />
     </Screen>
-  );
-}
-
-/** Holds the saving state, so that a tap renders the rest of the screen only once. */
-function StateChanger({
-  currentState,
-  totals,
-}: {
-  currentState: WorkingState | undefined;
-  totals: StateTotals;
-}): ReactElement {
-  const { changeState } = useStores().workingTime;
-  const { runSave } = useSave();
-  return (
-    <StateButtons
-      selectedState={currentState}
-      totals={totals}
-      onSelect={state => runSave(() => changeState(state))}
-    />
   );
 }
