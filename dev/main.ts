@@ -11,6 +11,7 @@ import { getDevFileStorageDirectory } from './fileStorageDirectory';
 import { createDispatchPlugin } from './preview/dispatchPlugin';
 import { createViteConfig } from './preview/viteConfig';
 import { prepareDevDatabase } from './seed/prepareDevDatabase';
+import { startSensorFeed } from './startSensorFeed';
 import {
   TEST_CO_DRIVER,
   TEST_COMPANY,
@@ -29,6 +30,7 @@ runProgram(async () => {
   });
   const databaseUrl = getDevDatabaseUrl();
   await prepareDevDatabase(databaseUrl, { shouldReset: values.reset });
+  startSensorFeed(databaseUrl);
 
   const backend = await startServer(
     readConfiguration({

@@ -27,7 +27,11 @@ export function createRouteEndpoints(tables: RouteTables): Endpoint[] {
       path: '/routes/:id',
       handleRequest({ id, body }) {
         routeUpdateSchema.parse(body);
-        tables.routes = applyRouteStart(tables.routes, id);
+        tables.routes = applyRouteStart(
+          tables.routes,
+          id,
+          new Date().toISOString(),
+        );
         return { id };
       },
     },

@@ -8,5 +8,6 @@ export * from './files';
 export * from './printing';
 export * from './proof';
 export * from './routes';
+export * from './stopTimes';
 export * from './units';
 export * from './workingTime';

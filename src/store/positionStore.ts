@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Position } from '@kilopost/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PositionFix } from '../shared/services/device';
 import type { Unsubscribe } from '../shared/utils/emitter';
 import type { SyncEngine } from '../sync/SyncEngine';
@@ -7,6 +8,8 @@ const REFRESH_INTERVAL_MS = MINUTE_MS;
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
 export interface PositionStore {
+  /** Changes with each fix. Read it through `getRecentPosition`. */
+  fixStore: StoreApi<{ lastFix: PositionFix | null }>;
   /** Returns a fix of the last two minutes. It never waits for GPS. */
   getRecentPosition: () => Position | null;
   /** Takes a fix now. It never prompts. */
@@ -22,18 +25,25 @@ export function createPositionStore({
   sessions,
 }: SyncEngine): PositionStore {
   const { lifecycle, location, logger, permissions } = services;
-  let lastFix: PositionFix | null = null;
+  const fixStore: PositionStore['fixStore'] = createStore(() => ({
+    lastFix: null,
+  }));
 
   async function refreshFix(): Promise<void> {
     if (sessions.getActiveDriverId() && lifecycle.isInForeground()) {
-      lastFix = (await location.getFix(REFRESH_INTERVAL_MS / 2)) ?? lastFix;
+      const lastFix = await location.getFix(REFRESH_INTERVAL_MS / 2);
+      if (lastFix) {
+        fixStore.setState({ lastFix });
+      }
     }
   }
 
   return {
+    fixStore,
     refreshFix,
 
     getRecentPosition() {
+      const { lastFix } = fixStore.getState();
       if (!lastFix || Date.now() - lastFix.timestamp > MAX_FIX_AGE_MS) {
         return null;
       }

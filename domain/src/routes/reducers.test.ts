@@ -74,10 +74,12 @@ describe('applyStopUpdate', () => {
 });
 
 describe('applyRouteStart', () => {
+  const STARTED_AT = '2027-01-08T07:00:00.000Z';
+
   it('activates an assigned route', () => {
-    expect(applyRouteStart([buildRoute({ id: 'a' })], 'a')[0].status).toBe(
-      'active',
-    );
+    expect(
+      applyRouteStart([buildRoute({ id: 'a' })], 'a', STARTED_AT)[0],
+    ).toMatchObject({ status: 'active', updatedAt: STARTED_AT });
   });
 
   it('does not activate a second route', () => {
@@ -85,14 +87,18 @@ describe('applyRouteStart', () => {
       applyRouteStart(
         [buildRoute({ id: 'a' }), buildRoute({ status: 'active' })],
         'a',
+        STARTED_AT,
       )[0].status,
     ).toBe('assigned');
   });
 
   it('does not activate a cancelled route', () => {
     expect(
-      applyRouteStart([buildRoute({ id: 'a', status: 'cancelled' })], 'a')[0]
-        .status,
+      applyRouteStart(
+        [buildRoute({ id: 'a', status: 'cancelled' })],
+        'a',
+        STARTED_AT,
+      )[0].status,
     ).toBe('cancelled');
   });
 });

@@ -3,13 +3,17 @@ import type { Route, Stop, StopUpdate } from './schemas';
 
 // Every reducer is idempotent: a fetched collection can already contain a pending write.
 
-export function applyRouteStart(routes: Route[], routeId: string): Route[] {
+export function applyRouteStart(
+  routes: Route[],
+  routeId: string,
+  startedAt: string,
+): Route[] {
   if (routes.some(route => route.status === 'active')) {
     return routes;
   }
   return routes.map(route =>
     route.id === routeId && route.status === 'assigned'
-      ? { ...route, status: 'active' }
+      ? { ...route, status: 'active', updatedAt: startedAt }
       : route,
   );
 }

@@ -6,6 +6,7 @@ import { startDrivingWarnings } from './startDrivingWarnings';
 import { startMessageAlerts } from './startMessageAlerts';
 import { startRouteAlerts } from './startRouteAlerts';
 import { startSignOutCleanup } from './startSignOutCleanup';
+import { startTemperatureAlerts } from './startTemperatureAlerts';
 import { startUnitAlerts } from './startUnitAlerts';
 
 /** Everything that is announced has its source here. A source watches stores and calls `stores.announcer`. */
@@ -15,6 +16,7 @@ const ALERT_SOURCES: ((stores: AppStores) => Unsubscribe)[] = [
   startRouteAlerts,
   startDirectiveAlerts,
   startDrivingWarnings,
+  startTemperatureAlerts,
 ];
 
 export function startAlerts(stores: AppStores): Unsubscribe {

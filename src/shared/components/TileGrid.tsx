@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, RADIUS, SPACING } from '../theme';
+import { createThemedStyles, RADIUS, SIZE, SPACING } from '../theme';
 import type { IconName } from '../types/icons';
 import { joinParts } from '../utils/joinParts';
 import { AppText } from './AppText';
@@ -57,7 +57,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: { gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minHeight: 72,
+    minHeight: SIZE.row,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

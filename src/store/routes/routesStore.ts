@@ -56,8 +56,8 @@ export function createRoutesStore(
     schema: z.array(routeSchema),
     emptyData: [],
   });
-  collection.addReducer(routeStart, (routes, { payload }) =>
-    applyRouteStart(routes, payload.routeId),
+  collection.addReducer(routeStart, (routes, { payload, createdAt }) =>
+    applyRouteStart(routes, payload.routeId, createdAt),
   );
   collection.addReducer(stopOrder, (routes, { payload }) =>
     applyStopOrder(routes, payload.routeId, payload.stopIds),

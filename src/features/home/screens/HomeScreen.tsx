@@ -13,6 +13,7 @@ import { CrewButton } from '../../auth/components/CrewButton';
 import { CrewExpiryBanner } from '../../auth/components/CrewExpiryBanner';
 import { PrinterButton } from '../../printing/components/PrinterButton';
 import { CurrentRouteSection } from '../../routes/components/CurrentRouteSection';
+import { TemperatureAlarmBanners } from '../../units/components/TemperatureAlarmBanners';
 import { useAttachedUnitNumbers } from '../../units/hooks/useAttachedUnitNumbers';
 import { HomeTiles } from '../components/HomeTiles';
 import { WorkingTimeSection } from '../components/WorkingTimeSection';
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactElement {
       leading={<CrewButton driverName={driverName} />}
       isFullWidth={isWide}
     >
+      <TemperatureAlarmBanners />
       <CrewExpiryBanner />
       {isWide ? (
         <View style={styles.columns}>

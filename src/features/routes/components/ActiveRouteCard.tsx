@@ -10,8 +10,11 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { SPACING } from '../../../shared/theme';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
+import { useArrivalEstimate } from '../hooks/useArrivalEstimate';
+import { ArrivalLine } from './ArrivalLine';
 import { NextStopActions } from './NextStopActions';
 import { StopCardHeader } from './StopCardHeader';
+import { TimeOnSiteLine } from './TimeOnSiteLine';
 import { WindowChip } from './WindowChip';
 
 /** Home's card for the active route: its next stop and the two most likely actions. */
@@ -24,8 +27,9 @@ export function ActiveRouteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
+  const estimate = useArrivalEstimate(route);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable
         label={joinParts([t('routes.openActive'), route.name, stop.name], ', ')}
         onPress={() =>
@@ -38,7 +42,13 @@ export function ActiveRouteCard({
             route.name,
             `${getStopNumber(route, stop.id)}/${route.stops.length}`,
           ])}
-          chip={<WindowChip stop={stop} showsWindow />}
+          chip={
+            <WindowChip
+              stop={stop}
+              showsWindow
+              isAtRisk={estimate?.punctuality === 'late'}
+            />
+          }
         />
         <View style={styles.stop}>
           <View style={styles.texts}>
@@ -58,12 +68,15 @@ export function ActiveRouteCard({
           <Icon name="chevron-right" color="textSecondary" />
         </View>
       </Touchable>
+      {estimate && <ArrivalLine stop={stop} estimate={estimate} isCompact />}
+      <TimeOnSiteLine stop={stop} isCompact />
       <NextStopActions key={stop.id} stop={stop} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.md },
   summary: { gap: SPACING.sm },
   stop: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },

@@ -20,6 +20,7 @@ import { useKeepAwake } from '../hooks/useKeepAwake';
 import { LaterStopList } from './LaterStopList';
 import { NextStopActions } from './NextStopActions';
 import { NextStopCard } from './NextStopCard';
+import { RouteAdviceCard } from './RouteAdviceCard';
 import { SkipButton } from './SkipButton';
 import { StopMap } from './StopMap';
 
@@ -55,6 +56,7 @@ export function RouteInProgress({
   const overview = (
     <>
       <StaleDataBanner status={status} />
+      <RouteAdviceCard route={route} stop={nextStop} />
       <StopMap
         route={route}
         stops={route.stops.filter(isStopOpen)}

@@ -20,14 +20,17 @@ const PHASE_TONES: Record<WindowStatus['phase'], Tone> = {
 
 interface WindowChipProps {
   stop: Stop;
-  /** Shows the window itself while it is not at risk, for a card that has no other place for it. */
+  /** Shows the window itself until it is closing, for a card that has no other place for it. */
   showsWindow?: boolean;
+  /** The estimated arrival misses the window, so the window is not shown in green. */
+  isAtRisk?: boolean;
 }
 
 /** How the driver stands against a stop's time window, or the arrival time once there. */
 export function WindowChip({
   stop,
   showsWindow,
+  isAtRisk,
 }: WindowChipProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -41,7 +44,13 @@ export function WindowChip({
   }
   const tone = PHASE_TONES[status.phase];
   if (showsWindow && tone === 'success') {
-    return <Chip tone={tone} icon="clock-outline" text={windowText} />;
+    return (
+      <Chip
+        tone={isAtRisk ? 'textSecondary' : tone}
+        icon="clock-outline"
+        text={windowText}
+      />
+    );
   }
   const text =
     status.phase === 'open'

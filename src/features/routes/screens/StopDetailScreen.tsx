@@ -23,6 +23,7 @@ import { StopFacts } from '../components/StopFacts';
 import { StopProofList } from '../components/StopProofList';
 import { StopTaskList } from '../components/StopTaskList';
 import { StopTiles } from '../components/StopTiles';
+import { TimeOnSiteLine } from '../components/TimeOnSiteLine';
 import { useStopTexts } from '../hooks/useStopTexts';
 
 export function StopDetailScreen({
@@ -92,6 +93,9 @@ function StopDetail({ route, stop, onClosed }: StopDetailProps): ReactElement {
       ])}
       footer={renderFooter()}
     >
+      {(route.status === 'active' || !isStopOpen(stop)) && (
+        <TimeOnSiteLine stop={stop} />
+      )}
       {route.status === 'cancelled' && (
         <Banner
           tone="danger"

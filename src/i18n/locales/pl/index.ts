@@ -1,4 +1,5 @@
 import { about } from './about';
+import { advice } from './advice';
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { camera } from './camera';
@@ -31,6 +32,7 @@ import { workingState } from './workingState';
 
 export const pl = {
   about,
+  advice,
   alerts,
   auth,
   camera,
