@@ -6,7 +6,7 @@ export const crew = {
   expired:
     'Odhlášený řidič: {{expiredName}}. Vše se teď zapisuje na jméno {{activeName}}.',
   add: {
-    title: 'Přidat druhého řidiče',
+    title: 'Přidat řidiče',
     detail: 'Nutné pro střídání řidičů',
     intro:
       'Druhý řidič se tu jednou přihlásí. Pak se můžete kdykoli vystřídat, i bez signálu.',

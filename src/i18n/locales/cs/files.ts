@@ -4,7 +4,7 @@ export const files = {
   count_few: '{{count, number}} soubory',
   count_many: '{{count, number}} souboru',
   count_other: '{{count, number}} souborů',
-  page: 'Strana {{pageNumber}} z {{pageCount}}',
+  page: 'Strana {{pageNumber}}/{{pageCount}}',
   statuses: {
     cached: 'Dostupný offline',
     downloading: 'Stahuje se',

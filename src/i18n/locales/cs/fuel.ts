@@ -4,9 +4,9 @@ export const fuel = {
   correct: 'Opravit tankování',
   outsideDirective: 'Mimo pokyn',
   overLimit: 'Nad limit',
-  litres: '{{litres, number}} l',
+  litres: '{{litres, number}} L',
   kilometres: '{{kilometres, number}} km',
-  consumption: '{{litres}} l/100 km',
+  consumption: '{{litres}} L/100 km',
   patterns: {
     month: 'MMMM YYYY',
     date: 'D. M.',
@@ -23,7 +23,7 @@ export const fuel = {
     allowed: 'Povolené',
     allowedNearestFirst: 'Povolené · od nejbližší',
     forbidden: 'Zakázané',
-    limit: 'do {{litres, number}} l',
+    limit: 'do {{litres, number}} L',
     noLimit: 'bez limitu',
     navigateTo: 'Navigovat na stanici {{station}}',
     noneAllowed:
@@ -37,7 +37,7 @@ export const fuel = {
     upcoming: {
       title: 'Další pokyn',
       validity: 'Platí {{period}}',
-      notice: 'Tato pravidla začnou platit {{date}} a zatím se jimi neřiďte.',
+      notice: 'Tato pravidla ještě neplatí. Začátek: {{date}}',
       unavailableTitle: 'Žádný další pokyn',
       unavailableText: 'Už platí, nebo ho dispečink stáhl.',
     },
@@ -67,8 +67,8 @@ export const fuel = {
   },
   record: {
     title: 'Tankování',
-    summary: 'Tankování, {{litres, number}} l',
-    correctionSummary: 'Opravené tankování, {{litres, number}} l',
+    summary: 'Tankování, {{litres, number}} L',
+    correctionSummary: 'Opravené tankování, {{litres, number}} L',
     statuses: {
       sent: 'Odesláno na dispečink',
       queued: 'Čeká na odeslání',
@@ -117,7 +117,7 @@ export const fuel = {
     unlistedStation: '{{station}} není na seznamu povolených stanic.',
     limitTitle: 'Nad limit litrů',
     limit:
-      'Na stanici {{station}} pokyn povoluje nejvýše {{litres, number}} l.',
+      'Na stanici {{station}} pokyn povoluje nejvýše {{litres, number}} L.',
     jumpTitle: 'Zkontrolujte tachometr',
     jump: '{{odometer, number}} km je o {{kilometres, number}} km víc než poslední stav. Je to správně?',
   },

@@ -5,8 +5,8 @@ export const numberErrors = {
   odometer_not_whole: 'Zadejte celé kilometry, bez desetinných míst.',
   odometer_out_of_range: 'Zadejte stav od 0 do {{maximum, number}} km.',
   litres_ambiguous:
-    'Může to být {{decimal}} l, nebo {{integer}} l. Zadejte správnou hodnotu.',
-  litres_out_of_range: 'Zadejte více než 0 a nejvýše {{maximum, number}} l.',
+    'Může to být {{decimal}} L, nebo {{integer}} L. Zadejte správnou hodnotu.',
+  litres_out_of_range: 'Zadejte více než 0 a nejvýše {{maximum, number}} L.',
   price_out_of_range:
     'Zadejte cenu za litr: více než 0 a nejvýše {{maximum, number}}.',
 };

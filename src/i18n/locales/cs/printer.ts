@@ -61,7 +61,7 @@ export const printer = {
     detail:
       'Písmena jako ř, ł a ő. Vypněte, pokud jsou na zkušební stránce špatně.',
   },
-  testPage: 'Zkušební tisk',
+  testPage: 'Test tisku',
   done: 'Hotovo',
   change: 'Použít jinou tiskárnu',
   forget: {

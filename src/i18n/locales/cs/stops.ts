@@ -41,7 +41,7 @@ export const stops = {
   tasks: {
     title: 'Úkoly',
     none: 'Dispečink k této zastávce nezadal žádné úkoly.',
-    progress: '{{doneCount}} z {{totalCount}}',
+    progress: '{{doneCount}}/{{totalCount}}',
     count_one: '{{count, number}} úkol',
     count_few: '{{count, number}} úkoly',
     count_many: '{{count, number}} úkolu',

@@ -4,7 +4,7 @@ export const tachograph = {
   crewRules: 'Platí pravidla pro provoz s více řidiči.',
   shortHistory:
     'Záznamy nepokrývají celý minulý týden, takže vám může zbývat méně času, než je uvedeno.',
-  fraction: '{{part}} z {{total}}',
+  fraction: '{{part}} / {{total}}',
   sources: {
     tachograph: 'Tachograf, stav {{time}}',
     states: 'Z vašich činností',
@@ -28,7 +28,7 @@ export const tachograph = {
   rings: {
     break: 'Do přestávky',
     daily: 'Zbývá dnes',
-    weekly: 'Zbývá v týdnu',
+    weekly: 'V týdnu',
     summary:
       'Zbývající doba řízení: {{untilBreak}} do přestávky, {{daily}} dnes, {{weekly}} tento týden',
     unknown: 'Zbývající doba řízení: zatím není známa',

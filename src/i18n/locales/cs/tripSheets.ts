@@ -5,7 +5,7 @@ export const tripSheets = {
   distanceUnit: 'km',
   save: 'Uložit',
   saved: 'Stav tachometru uložen',
-  send: 'Odeslat stazku',
+  send: 'Odeslat',
   sending: 'Stazka se odesílá',
   sendingLater: 'Uloženo. Odešle se, až budete mít signál.',
   accepted: 'Dispečink tuto stazku schválil. Součty jsou konečné.',

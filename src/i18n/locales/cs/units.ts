@@ -19,7 +19,7 @@ export const units = {
   attach: {
     action: 'Připojit',
     field: 'Připojit podle čísla',
-    placeholder: 'Číslo návěsu či kontejneru',
+    placeholder: 'Návěs nebo kontejner',
     summary: 'Připojení {{number}}',
     saved: 'Připojeno: {{number}}',
     queued: 'Uloženo: {{number}}. Potvrdí se po spojení s dispečinkem.',

@@ -6,7 +6,7 @@ export const crew = {
   expired:
     '{{expiredName}} wurde abgemeldet. Alles wird jetzt für {{activeName}} erfasst.',
   add: {
-    title: 'Zweitfahrer anmelden',
+    title: 'Fahrer hinzufügen',
     detail: 'Nötig für den Fahrerwechsel',
     intro:
       'Dein Zweitfahrer meldet sich hier einmal an. Danach könnt ihr jederzeit wechseln, auch ohne Netz.',
@@ -27,7 +27,7 @@ export const crew = {
     title: '{{name}} abmelden?',
     text: 'Du bleibst angemeldet, und für dich gelten die Regeln für einen einzelnen Fahrer.',
     openState: 'Sein Status läuft weiter: {{state}}.',
-    setRest: 'Auf Ruhezeit stellen',
+    setRest: 'Ruhezeit setzen',
     unsent_one:
       '{{count, number}} seiner Einträge ist noch nicht gesendet. Der Eintrag geht raus, wenn er sich hier wieder anmeldet.',
     unsent_other:

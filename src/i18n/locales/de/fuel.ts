@@ -1,12 +1,12 @@
 export const fuel = {
   title: 'Tanken',
   add: 'Tankung erfassen',
-  correct: 'Tankung korrigieren',
+  correct: 'Tankung ändern',
   outsideDirective: 'Gegen Vorgabe',
   overLimit: 'Über dem Limit',
-  litres: '{{litres, number}} l',
+  litres: '{{litres, number}} L',
   kilometres: '{{kilometres, number}} km',
-  consumption: '{{litres}} l/100 km',
+  consumption: '{{litres}} L/100 km',
   patterns: {
     month: 'MMMM YYYY',
     date: 'D. MMM',
@@ -23,7 +23,7 @@ export const fuel = {
     allowed: 'Erlaubt',
     allowedNearestFirst: 'Erlaubt · nächste zuerst',
     forbidden: 'Gesperrt',
-    limit: 'bis {{litres, number}} l',
+    limit: 'bis {{litres, number}} L',
     noLimit: 'ohne Limit',
     navigateTo: 'Zu {{station}} navigieren',
     noneAllowed:
@@ -66,8 +66,8 @@ export const fuel = {
   },
   record: {
     title: 'Tankung',
-    summary: 'Tankung, {{litres, number}} l',
-    correctionSummary: 'Korrigierte Tankung, {{litres, number}} l',
+    summary: 'Tankung, {{litres, number}} L',
+    correctionSummary: 'Korrigierte Tankung, {{litres, number}} L',
     statuses: {
       sent: 'An Dispo gesendet',
       queued: 'Wartet auf Versand',
@@ -117,7 +117,7 @@ export const fuel = {
     unlistedStation:
       '{{station}} steht nicht auf der Liste der erlaubten Tankstellen.',
     limitTitle: 'Über dem Literlimit',
-    limit: 'Die Vorgabe erlaubt bei {{station}} bis zu {{litres, number}} l.',
+    limit: 'Die Vorgabe erlaubt bei {{station}} bis zu {{litres, number}} L.',
     jumpTitle: 'Prüfe den Kilometerstand',
     jump: '{{odometer, number}} km sind {{kilometres, number}} km mehr als der letzte Stand. Stimmt das?',
   },

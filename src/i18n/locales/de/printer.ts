@@ -57,9 +57,9 @@ export const printer = {
   paperWidth: 'Papierbreite',
   millimetres: '{{width}} mm',
   latin2: {
-    title: 'Alle Akzente drucken',
+    title: 'Akzente drucken',
     detail:
-      'Buchstaben wie ř, ł und ő. Schalte das aus, wenn sie auf der Testseite falsch sind.',
+      'Etwa ř, ł und ő. Schalte das aus, wenn die Testseite sie falsch zeigt.',
   },
   testPage: 'Testseite',
   done: 'Fertig',

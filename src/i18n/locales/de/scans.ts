@@ -8,7 +8,7 @@ export const scans = {
   sendAgain: 'Neu senden',
   discard: 'Verwerfen',
   saved: 'Scan gespeichert',
-  typeCode: 'Code eintippen',
+  typeCode: 'Eintippen',
   code: 'Code',
   codeHint: 'Tippe die Zeichen unter den Strichen ab.',
   sendCode: 'Code senden',

@@ -45,7 +45,7 @@ export const temperatures = {
   },
   print: 'Drucken',
   add: {
-    action: 'Neuer Wert',
+    action: 'Eintragen',
     text: 'Der Wert wird mit der aktuellen Uhrzeit gespeichert und als manuell markiert.',
     field: 'Temperatur',
     toggleSign: 'Zwischen Plus und Minus wechseln',

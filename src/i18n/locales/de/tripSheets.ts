@@ -1,11 +1,11 @@
 export const tripSheets = {
-  title: 'Tagesberichte',
+  title: 'Berichte',
   sheet: 'Tagesbericht',
   distance: '{{distance, number}} km',
   distanceUnit: 'km',
   save: 'Speichern',
   saved: 'Kilometerstand gespeichert',
-  send: 'An Dispo senden',
+  send: 'Senden',
   sending: 'Der Tagesbericht ist unterwegs',
   sendingLater: 'Gespeichert. Er geht raus, sobald du wieder Netz hast.',
   accepted:
@@ -43,8 +43,8 @@ export const tripSheets = {
     failed: 'Für frühere Tage brauchst du Verbindung zur Dispo.',
   },
   odometer: {
-    start: 'km-Stand Beginn',
-    end: 'km-Stand Ende',
+    start: 'km Beginn',
+    end: 'km Ende',
     prefilled: 'Letzter Stand',
     errors: {
       negative: 'Darf nicht unter dem Beginn liegen.',

@@ -19,7 +19,7 @@ export const units = {
   attach: {
     action: 'Aufnehmen',
     field: 'Mit Nummer aufnehmen',
-    placeholder: 'Auflieger- oder Container-Nr.',
+    placeholder: 'Auflieger oder Container',
     summary: '{{number}} aufnehmen',
     saved: '{{number}} aufgenommen',
     queued:

@@ -2,7 +2,7 @@ export const workingState = {
   title: 'Arbeitsstatus',
   states: {
     driving: 'Lenkzeit',
-    other_work: 'Andere Arbeiten',
+    other_work: 'Andere Arbeit',
     availability: 'Bereitschaft',
     rest: 'Ruhezeit',
   },
@@ -14,7 +14,7 @@ export const workingState = {
   },
   stateSince: {
     driving: 'Lenkzeit seit {{time}}',
-    other_work: 'Andere Arbeiten seit {{time}}',
+    other_work: 'Andere Arbeit seit {{time}}',
     availability: 'Bereitschaft seit {{time}}',
     rest: 'Ruhezeit seit {{time}}',
   },

@@ -4,9 +4,9 @@ export const fuel = {
   correct: 'Popraw tankowanie',
   outsideDirective: 'Poza wytycznymi',
   overLimit: 'Ponad limit',
-  litres: '{{litres, number}} l',
+  litres: '{{litres, number}} L',
   kilometres: '{{kilometres, number}} km',
-  consumption: '{{litres}} l/100 km',
+  consumption: '{{litres}} L/100 km',
   patterns: {
     month: 'MMMM YYYY',
     date: 'D MMM',
@@ -23,7 +23,7 @@ export const fuel = {
     allowed: 'Dozwolone',
     allowedNearestFirst: 'Dozwolone · od najbliższej',
     forbidden: 'Zabronione',
-    limit: 'do {{litres, number}} l',
+    limit: 'do {{litres, number}} L',
     noLimit: 'bez limitu',
     navigateTo: 'Nawiguj do stacji {{station}}',
     noneAllowed:
@@ -35,10 +35,10 @@ export const fuel = {
       text: 'Dyspozytor nie ustalił na dziś zasad, więc możesz tankować na każdej stacji.',
     },
     upcoming: {
-      title: 'Następne wytyczne',
+      title: 'Kolejne wytyczne',
       validity: 'Ważne {{period}}',
       notice: 'Te zasady jeszcze nie obowiązują. Wchodzą w życie {{date}}.',
-      unavailableTitle: 'Brak następnych wytycznych',
+      unavailableTitle: 'Brak kolejnych wytycznych',
       unavailableText: 'Już obowiązują albo dyspozytor je wycofał.',
     },
   },
@@ -54,7 +54,7 @@ export const fuel = {
     refuelCount_many: '{{count, number}} tankowań',
     refuelCount_other: '{{count, number}} tankowania',
     cost: 'Koszt w {{currency}}',
-    full: 'Do pełna',
+    full: 'Pełny',
     incompleteMonth: 'Sumy pojawią się po wczytaniu całego miesiąca.',
     showOlder: 'Pokaż starsze miesiące',
     olderOffline: 'Starsze miesiące wczytają się, gdy wróci zasięg.',
@@ -67,8 +67,8 @@ export const fuel = {
   },
   record: {
     title: 'Tankowanie',
-    summary: 'Tankowanie, {{litres, number}} l',
-    correctionSummary: 'Poprawione tankowanie, {{litres, number}} l',
+    summary: 'Tankowanie, {{litres, number}} L',
+    correctionSummary: 'Poprawione tankowanie, {{litres, number}} L',
     statuses: {
       sent: 'Wysłano do dyspozytora',
       queued: 'Czeka na wysłanie',
@@ -118,7 +118,7 @@ export const fuel = {
     unlistedStation: 'Stacji {{station}} nie ma na liście dozwolonych.',
     limitTitle: 'Ponad limit litrów',
     limit:
-      'Na stacji {{station}} wytyczne pozwalają zatankować do {{litres, number}} l.',
+      'Na stacji {{station}} wytyczne pozwalają zatankować do {{litres, number}} L.',
     jumpTitle: 'Sprawdź stan licznika',
     jump: '{{odometer, number}} km to o {{kilometres, number}} km więcej niż ostatni stan. Zgadza się?',
   },

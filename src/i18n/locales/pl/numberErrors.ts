@@ -5,8 +5,8 @@ export const numberErrors = {
   odometer_not_whole: 'Wpisz pełne kilometry, bez przecinka.',
   odometer_out_of_range: 'Wpisz stan od 0 do {{maximum, number}} km.',
   litres_ambiguous:
-    'To może być {{decimal}} l albo {{integer}} l. Wpisz właściwą wartość.',
-  litres_out_of_range: 'Wpisz więcej niż 0 i najwyżej {{maximum, number}} l.',
+    'To może być {{decimal}} L albo {{integer}} L. Wpisz właściwą wartość.',
+  litres_out_of_range: 'Wpisz więcej niż 0 i najwyżej {{maximum, number}} L.',
   price_out_of_range:
     'Wpisz cenę jednego litra: więcej niż 0 i najwyżej {{maximum, number}}.',
 };

@@ -61,7 +61,7 @@ export const printer = {
     detail:
       'Litery takie jak ł, ř i ő. Wyłącz, jeśli na stronie testowej są błędne.',
   },
-  testPage: 'Wydruk próbny',
+  testPage: 'Test druku',
   done: 'Gotowe',
   change: 'Użyj innej drukarki',
   forget: {

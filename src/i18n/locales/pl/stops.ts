@@ -3,7 +3,7 @@ export const stops = {
   number: 'Punkt {{number}}',
   next: 'Następny punkt',
   current: 'Na miejscu',
-  arrived: 'Na miejscu',
+  arrived: 'Jestem',
   done: 'Gotowe',
   details: 'Szczegóły',
   address: 'Adres',

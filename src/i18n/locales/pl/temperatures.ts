@@ -49,7 +49,7 @@ export const temperatures = {
   },
   print: 'Drukuj',
   add: {
-    action: 'Dodaj odczyt',
+    action: 'Dodaj',
     text: 'Zapisze się z bieżącą godziną jako odczyt ręczny.',
     field: 'Temperatura',
     toggleSign: 'Przełącz plus i minus',

@@ -5,7 +5,7 @@ export const tripSheets = {
   distanceUnit: 'km',
   save: 'Zapisz',
   saved: 'Stan licznika zapisany',
-  send: 'Wyślij kartę',
+  send: 'Wyślij',
   sending: 'Karta drogowa jest wysyłana',
   sendingLater: 'Zapisano. Wyśle się, gdy wróci zasięg.',
   accepted: 'Dyspozytor zatwierdził tę kartę. Sumy są ostateczne.',
@@ -42,8 +42,8 @@ export const tripSheets = {
     failed: 'Wcześniejsze dni wymagają łączności z dyspozytorem.',
   },
   odometer: {
-    start: 'Licznik: początek',
-    end: 'Licznik: koniec',
+    start: 'Km na starcie',
+    end: 'Km na końcu',
     prefilled: 'Ostatni znany stan',
     errors: {
       negative: 'Nie może być niższy niż na początku.',

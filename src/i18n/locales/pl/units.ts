@@ -19,7 +19,7 @@ export const units = {
   attach: {
     action: 'Podepnij',
     field: 'Podepnij po numerze',
-    placeholder: 'Nr naczepy lub kontenera',
+    placeholder: 'Naczepa lub kontener',
     summary: 'Podpięcie {{number}}',
     saved: 'Podpięto {{number}}',
     queued:

@@ -3,13 +3,13 @@ export const workingState = {
   states: {
     driving: 'Jazda',
     other_work: 'Inna praca',
-    availability: 'Dyspozycyjność',
+    availability: 'Dyspozycja',
     rest: 'Odpoczynek',
   },
   shortStates: {
     driving: 'Jazda',
     other_work: 'Praca',
-    availability: 'Dyżur',
+    availability: 'Dysp.',
     rest: 'Pauza',
   },
   stateSince: {
