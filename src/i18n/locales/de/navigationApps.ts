@@ -1,6 +1,6 @@
 export const navigationApps = {
   title: 'Navi-App',
-  navigate: 'Navigieren',
+  navigate: 'Zum Navi',
   notChosen: 'Noch nicht gewählt',
   firstChoice:
     'Mit welcher App navigierst du? Du kannst das in den Einstellungen ändern.',
