@@ -27,6 +27,7 @@ export function SketchMapView({
   return (
     <View style={styles.map}>
       <Svg
+        aria-hidden
         width="100%"
         height="100%"
         viewBox="0 0 100 100"

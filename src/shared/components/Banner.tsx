@@ -31,21 +31,23 @@ export function Banner({
     >
       <View style={[styles.rule, { backgroundColor: colors[tone] }]} />
       <Icon name={icon} color={tone} />
-      <View style={styles.texts}>
-        {title ? <AppText variant="heading">{title}</AppText> : null}
-        <AppText>{text}</AppText>
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {title ? <AppText variant="heading">{title}</AppText> : null}
+          <AppText>{text}</AppText>
+        </View>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <AppText variant="captionStrong" color={tone}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          label={action.label}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <AppText variant="captionStrong" color={tone}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -60,7 +62,19 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   rule: { width: SPACING.xs, alignSelf: 'stretch' },
-  texts: { flex: 1, paddingVertical: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+  },
+  // An action that would leave the text narrower than this moves below it.
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    paddingVertical: SPACING.md,
+  },
   action: {
     minHeight: SIZE.touchTarget,
     minWidth: SIZE.touchTarget,

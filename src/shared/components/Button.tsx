@@ -9,7 +9,7 @@ import {
   type ColorName,
 } from '../theme';
 import type { IconName } from '../types/icons';
-import { AppText } from './AppText';
+import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -52,9 +52,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {!isBusy && icon && <Icon name={icon} color={color} />}
-      <AppText variant="button" color={color} isCentered style={styles.label}>
-        {label}
-      </AppText>
+      <ControlLabel text={label} variant="button" color={color} />
     </Touchable>
   );
 }
@@ -74,5 +72,4 @@ const useStyles = createThemedStyles(colors => ({
   outlined: { borderWidth: 1.5, borderColor: colors.accent },
   neutral: { backgroundColor: colors.surfaceRaised },
   destructive: { backgroundColor: colors.danger },
-  label: { flexShrink: 1 },
 }));

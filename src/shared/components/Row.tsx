@@ -12,7 +12,9 @@ interface RowProps {
   leading?: ReactNode;
   /** A pressable row shows a chevron unless this is given. Null shows nothing. */
   trailing?: ReactNode;
-  /** What `trailing` says, for the accessibility label of a pressable row. */
+  /** A chip beside or below `detail`, which leaves `title` the full width. */
+  chip?: ReactNode;
+  /** What `trailing` or `chip` says, for the accessibility label of a pressable row. */
   trailingText?: string;
   onPress?: () => void;
   /** Makes the row a checkbox, radio button or switch. */
@@ -25,6 +27,7 @@ export function Row({
   detail,
   leading,
   trailing,
+  chip,
   trailingText,
   onPress,
   selection,
@@ -37,15 +40,19 @@ export function Row({
         <AppText variant="heading" numberOfLines={maxLineCount}>
           {title}
         </AppText>
-        {detail ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={maxLineCount}
-          >
-            {detail}
-          </AppText>
-        ) : null}
+        <View style={styles.details}>
+          {detail ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={maxLineCount}
+              style={styles.detail}
+            >
+              {detail}
+            </AppText>
+          ) : null}
+          {chip}
+        </View>
       </View>
       {onPress && trailing === undefined ? (
         <Icon name="chevron-right" color="textSecondary" />
@@ -80,4 +87,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  detail: { flexGrow: 1, flexShrink: 1 },
 });

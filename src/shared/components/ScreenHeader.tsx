@@ -38,11 +38,13 @@ export function ScreenHeader({
           role="heading"
           variant={leading ? 'heading' : 'title'}
           numberOfLines={1}
+          // A large title keeps its size, as in the systems' own title bars.
+          allowFontScaling={Boolean(leading)}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

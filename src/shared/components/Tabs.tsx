@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, getTint, RADIUS, SIZE, SPACING } from '../theme';
-import { AppText } from './AppText';
+import { ControlLabel } from './ControlLabel';
 import { Touchable } from './Touchable';
 
 interface TabsProps<Value extends string> {
@@ -29,13 +29,11 @@ export function Tabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <AppText
+            <ControlLabel
+              text={option.label}
               variant="captionStrong"
               color={isSelected ? 'accent' : 'textSecondary'}
-              isCentered
-            >
-              {option.label}
-            </AppText>
+            />
           </Touchable>
         );
       })}

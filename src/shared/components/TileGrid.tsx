@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '../theme';
 import type { IconName } from '../types/icons';
 import { joinParts } from '../utils/joinParts';
-import { AppText } from './AppText';
+import { ControlLabel } from './ControlLabel';
 import { CountBadge } from './CountBadge';
 import { EqualColumns } from './EqualColumns';
 import { Icon } from './Icon';
@@ -41,9 +41,7 @@ export function TileGrid({
               style={styles.tile}
             >
               <Icon name={icon} color="accent" size={26} />
-              <AppText variant="captionStrong" isCentered>
-                {label}
-              </AppText>
+              <ControlLabel text={label} variant="captionStrong" />
               <CountBadge count={count} style={styles.badge} />
             </Touchable>
           ))}

@@ -35,7 +35,8 @@ export function DocumentRow({
       leading={<PageThumbnail source={source} mime={document.mime} />}
       title={t(`documents.types.${document.type}`)}
       detail={joinParts([timeAndPage, stopName], '\n')}
-      trailing={<UploadStateChip recordId={document.id} />}
+      trailing={null}
+      chip={<UploadStateChip recordId={document.id} />}
       trailingText={t(`proof.uploadStates.${uploadState}`)}
       maxLineCount={2}
       onPress={() => navigation.navigate('Document', { document })}

@@ -83,6 +83,7 @@ function Drawing({
     .join('');
   return (
     <Svg
+      aria-hidden
       width={width}
       height={(width * drawing.height) / drawing.width}
       viewBox={`0 0 ${drawing.width} ${drawing.height}`}

@@ -16,7 +16,7 @@ export function StopCardHeader({
       <AppText
         variant="label"
         color="textSecondary"
-        numberOfLines={2}
+        numberOfLines={3}
         style={styles.label}
       >
         {label}

@@ -40,7 +40,7 @@ export function ScanList({
               formatter.formatShortTime(item.scannedAt, now),
               item.stopName ?? describeSymbology(item.symbology, t),
             ])}
-            trailing={<UploadStateChip recordId={item.id} />}
+            chip={<UploadStateChip recordId={item.id} />}
             maxLineCount={2}
           />
         </CardSegment>

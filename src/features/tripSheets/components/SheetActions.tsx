@@ -74,6 +74,6 @@ export function SheetActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  secondaryAction: { flex: 1 },
-  primaryAction: { flex: 2 },
+  secondaryAction: { flex: 3 },
+  primaryAction: { flex: 5 },
 });
