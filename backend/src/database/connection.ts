@@ -40,7 +40,7 @@ export function createBackendDatabase(
     idle_in_transaction_session_timeout: statementTimeoutMs,
     // The client's own timeout detects a connection that died silently.
     query_timeout: 2 * statementTimeoutMs,
-    // Compiling the nested statement of GET /routes takes far longer than running it.
+    // JIT compilation pays off only for statements that run for seconds.
     options: '-c jit=off',
   });
   const dialect = new PostgresDialect({

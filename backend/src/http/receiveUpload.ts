@@ -1,4 +1,4 @@
-import type { MultipartFile } from '@fastify/multipart';
+import type { Multipart, MultipartFile } from '@fastify/multipart';
 import {
   KILOBYTE,
   MAX_FILE_SIZE_BYTES,
@@ -9,7 +9,7 @@ import type { Upload } from '../services/files/fileRecords';
 import type { FileStorage, IncomingFile } from '../services/files/FileStorage';
 import { RequestError } from './RequestError';
 
-const MAX_FORM_OVERHEAD_BYTES = 64 * KILOBYTE;
+const MAX_FORM_BYTES = MAX_FILE_SIZE_BYTES + 64 * KILOBYTE;
 const FORM_LIMITS = {
   fileSize: MAX_FILE_SIZE_BYTES,
   files: 1,
@@ -23,13 +23,13 @@ export async function receiveUpload(
   storage: FileStorage,
 ): Promise<Upload> {
   const declaredSizeBytes = Number(request.headers['content-length']);
-  if (declaredSizeBytes > MAX_FILE_SIZE_BYTES + MAX_FORM_OVERHEAD_BYTES) {
+  if (declaredSizeBytes > MAX_FORM_BYTES) {
     throw createTooLargeError();
   }
   const fields = new Map<string, unknown>();
   let file: IncomingFile | undefined;
   try {
-    for await (const part of request.parts({ limits: FORM_LIMITS })) {
+    for await (const part of readParts(request)) {
       if (part.type === 'field') {
         fields.set(part.fieldname, part.value);
       } else {
@@ -51,6 +51,25 @@ export async function receiveUpload(
           'invalid_request',
           `body: Expected multipart/form-data with one file (${String(error)})`,
         );
+  }
+}
+
+/** Also bounds the whole form, because the parser skips an oversized field to its end. */
+async function* readParts(request: FastifyRequest): AsyncGenerator<Multipart> {
+  const parts = request.parts({ limits: FORM_LIMITS });
+  const overflow = new Promise<never>((_resolve, reject) => {
+    let byteCount = 0;
+    request.raw.on('data', (chunk: Buffer) => {
+      byteCount += chunk.length;
+      if (byteCount > MAX_FORM_BYTES) {
+        reject(createTooLargeError());
+      }
+    });
+  });
+  let result = await Promise.race([overflow, parts.next()]);
+  while (!result.done) {
+    yield result.value;
+    result = await Promise.race([overflow, parts.next()]);
   }
 }
 

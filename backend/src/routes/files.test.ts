@@ -92,6 +92,18 @@ describe('POST /files', () => {
     expect(await readStatus(request)).toBe(413);
   });
 
+  it('refuses an endless field and keeps nothing', async () => {
+    const request = openUpload();
+
+    request.write(
+      'photo\r\n--x\r\nContent-Disposition: form-data; name="id"\r\n\r\n',
+    );
+    request.write(Buffer.alloc(MAX_FILE_SIZE_BYTES + MEGABYTE));
+
+    expect(await readStatus(request)).toBe(413);
+    expect(await listIncomingFiles()).toEqual([]);
+  });
+
   it('leaves no partial file after an aborted upload', async () => {
     const request = openUpload();
     request.write(Buffer.alloc(100_000));
