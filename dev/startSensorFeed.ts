@@ -1,4 +1,4 @@
-import { setInterval } from 'node:timers';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { MINUTE_MS } from '@kilopost/domain';
 import { runDispatchCommand } from './dispatch/runDispatchCommand';
 
@@ -6,11 +6,14 @@ const READING_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Simulates telematics, without which the sample trailer would raise its silent-sensor alarm. */
 export function startSensorFeed(databaseUrl: string): void {
-  function sendReading(): void {
-    runDispatchCommand(databaseUrl, 'temperature').catch((error: unknown) =>
-      console.warn('Could not insert a sample temperature reading', error),
-    );
+  insertReadings(databaseUrl).catch((error: unknown) =>
+    console.warn('The sample temperature feed has stopped', error),
+  );
+}
+
+async function insertReadings(databaseUrl: string): Promise<never> {
+  while (true) {
+    await runDispatchCommand(databaseUrl, 'temperature');
+    await waitForDelay(READING_INTERVAL_MS, undefined, { ref: false });
   }
-  sendReading();
-  setInterval(sendReading, READING_INTERVAL_MS).unref();
 }
