@@ -49,6 +49,27 @@ const COLLEAGUE_STATUS_EXCEPTIONS = {
   'PUT /fuel-records/:id body.receiptKey': 200,
 };
 
+// `body.id` names a record only after the owner's request has created it. The other ids are
+// tried without that request, which would leave nothing for the caller's to change.
+const SCENARIOS = PRIVATE_EXAMPLES.flatMap(example => {
+  const idFields = listFields(example).filter(
+    ({ value }) => listIds(value).length > 0,
+  );
+  const firstRequest = {
+    title: example.endpoint,
+    example,
+    idFields: idFields.filter(({ path }) => path !== 'body.id'),
+    isOwnerFirst: false,
+  };
+  const replay = {
+    title: `${example.endpoint} as a replay`,
+    example,
+    idFields: idFields.filter(({ path }) => path === 'body.id'),
+    isOwnerFirst: true,
+  };
+  return example.body?.id ? [firstRequest, replay] : [firstRequest];
+});
+
 let backend;
 const fleets = {};
 beforeAll(async () => {
@@ -92,23 +113,21 @@ describe.each([
     return sendExample(backend.url, caller.sessionToken, request);
   }
 
-  describe.each(PRIVATE_EXAMPLES)('$endpoint', example => {
-    const idFields = listFields(example).filter(
-      ({ value }) => listIds(value).length > 0,
-    );
+  describe.each(SCENARIOS)('$title', ({ example, idFields, isOwnerFirst }) => {
     const responses = {};
     let ownerRequest;
     let ownerRows;
 
-    // The caller repeats the owner's request, then sends their own with one of the owner's ids at a time.
+    // The caller sends the owner's request, then their own with one of the owner's ids at a time.
     beforeAll(async () => {
       await seedDrivers();
       ownerRequest = example.buildRequest(owner);
-      await sendExample(backend.url, owner.sessionToken, ownerRequest);
+      if (isOwnerFirst) {
+        await sendExample(backend.url, owner.sessionToken, ownerRequest);
+      }
       ownerRows = await listRowsOf(owner);
 
-      responses.replay = await sendAsCaller(ownerRequest);
-      responses.allIds = await sendAsCaller(example.buildRequest(owner));
+      responses.allIds = await sendAsCaller(ownerRequest);
       for (const field of idFields) {
         const ownerId = ownerRequest[field.part][field.name];
         responses[field.path] = await sendAsCaller(
