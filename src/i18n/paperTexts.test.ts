@@ -3,7 +3,8 @@ import { listTranslations } from '../../test/support/listTranslations';
 import { createI18n } from './createI18n';
 import { LANGUAGES } from './languages';
 
-const PRINTED_KEY_PATTERN = /^(paper|temperatures|units\.kinds)\./;
+const PRINTED_KEY_PATTERN =
+  /^(paper|temperatures|advice\.temperature|units\.kinds)\./;
 const TIME_LABEL_KEYS = [
   'paper.issued',
   'paper.handover.arrived',

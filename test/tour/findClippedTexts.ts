@@ -23,10 +23,10 @@ export function findClippedTexts(page: Page): Promise<string[]> {
       function isTruncated(element: Element): boolean {
         // Glyphs can reach a few pixels past their line.
         const tolerance = 4;
+        const parentWidth = element.parentElement?.clientWidth ?? Infinity;
         return (
           element.scrollWidth > element.clientWidth ||
-          element.clientWidth >
-            (element.parentElement?.clientWidth ?? Infinity) ||
+          element.getBoundingClientRect().width > parentWidth + 1 ||
           element.scrollHeight > element.clientHeight + tolerance
         );
       }

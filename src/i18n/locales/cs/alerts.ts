@@ -25,6 +25,10 @@ export const alerts = {
     withdrawn_many: 'Trasy odebrané z vašeho vozidla: {{count, number}}',
     withdrawn_other: 'Trasy odebrané z vašeho vozidla: {{count, number}}',
   },
+  temperatureSpeech: {
+    reading: '{{title}}. {{value}} stupně. Zkontrolujte agregát.',
+    silent: '{{title}}. Zkontrolujte agregát.',
+  },
   service: {
     channelName: 'Běh na pozadí',
     title: 'Na příjmu pro dispečink',

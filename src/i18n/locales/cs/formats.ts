@@ -3,8 +3,8 @@ export const formats = {
   today: 'Dnes',
   yesterday: 'Včera',
   tomorrow: 'Zítra',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
   number: '{{value, number}}',
 };

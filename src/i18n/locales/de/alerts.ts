@@ -15,6 +15,10 @@ export const alerts = {
     withdrawn_one: 'Tour von deinem Fahrzeug genommen',
     withdrawn_other: '{{count, number}} Touren von deinem Fahrzeug genommen',
   },
+  temperatureSpeech: {
+    reading: '{{title}}. {{value}} Grad. Prüfe das Kühlaggregat.',
+    silent: '{{title}}. Prüfe das Kühlaggregat.',
+  },
   service: {
     channelName: 'Läuft im Hintergrund',
     title: 'Für die Dispo erreichbar',

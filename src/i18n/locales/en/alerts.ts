@@ -15,6 +15,11 @@ export const alerts = {
     withdrawn_one: 'Route taken off your vehicle',
     withdrawn_other: '{{count, number}} routes taken off your vehicle',
   },
+  /** `value` always has one decimal, so the unit has one form. */
+  temperatureSpeech: {
+    reading: '{{title}}. {{value}} degrees. Check the cooling unit.',
+    silent: '{{title}}. Check the cooling unit.',
+  },
   service: {
     channelName: 'Running in the background',
     title: 'Listening for dispatch',

@@ -25,6 +25,10 @@ export const alerts = {
     withdrawn_many: 'Trasy zdjęte z Twojego pojazdu: {{count, number}}',
     withdrawn_other: 'Trasy zdjęte z Twojego pojazdu: {{count, number}}',
   },
+  temperatureSpeech: {
+    reading: '{{title}}. {{value}} stopnia. Sprawdź agregat.',
+    silent: '{{title}}. Sprawdź agregat.',
+  },
   service: {
     channelName: 'Praca w tle',
     title: 'W kontakcie z dyspozytorem',
