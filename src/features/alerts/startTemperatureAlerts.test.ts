@@ -21,7 +21,7 @@ it('speaks a reading outside the range', async () => {
   addReadings({ '09:45': 8.4 });
   await advanceTime(POLL_INTERVAL_MS);
   expect(device.speaker.phrases).toEqual([
-    'TR-207 is too warm. 8.4 °C at 10:45. Keep at 2.0 to 6.0 °C.',
+    'TR-207 is too warm. 8.4 degrees. Check the cooling unit.',
   ]);
 });
 
@@ -49,7 +49,7 @@ it('speaks once when the sensor has been silent for 30 minutes', async () => {
   const { device } = await startWithReadings({ '09:15': 4 });
   await advanceTime(10 * MINUTE_MS);
   expect(device.speaker.phrases).toEqual([
-    'No temperature from TR-207. Nothing since 10:15. Check the cooling unit.',
+    'No temperature from TR-207. Check the cooling unit.',
   ]);
 });
 

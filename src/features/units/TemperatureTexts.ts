@@ -94,20 +94,29 @@ export class TemperatureTexts {
   describeAlarm(
     alarm: TemperatureAlarm,
     now: string,
-  ): { title: string; text: string } {
+  ): { title: string; text: string; speech: string } {
     const title = this.t(`advice.temperature.alarms.${alarm.kind}`, {
       number: alarm.unit.number,
     });
     if (alarm.kind === 'silent') {
       const time = this.formatter.formatShortTime(alarm.since, now);
-      return { title, text: this.t('advice.temperature.silentText', { time }) };
+      return {
+        title,
+        text: this.t('advice.temperature.silentText', { time }),
+        speech: this.t('alerts.temperatureSpeech.silent', { title }),
+      };
     }
     const text = this.t('advice.temperature.readingText', {
       celsius: this.formatCelsius(alarm.reading.celsius),
       time: this.formatter.formatShortTime(alarm.reading.at, now),
       range: this.formatSetRange(alarm.unit),
     });
-    return { title, text };
+    // A speech engine misreads the unit symbol and the short weekday of `text`.
+    const speech = this.t('alerts.temperatureSpeech.reading', {
+      title,
+      value: this.formatValue(alarm.reading.celsius),
+    });
+    return { title, text, speech };
   }
 
   private formatTotalLength(spans: LogSpan[]): string {
