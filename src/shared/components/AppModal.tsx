@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { ToastHost } from './ToastHost';
 
 interface AppModalProps {
   children: ReactNode;
@@ -28,6 +29,7 @@ export function AppModal({
       onRequestClose={onClose}
     >
       {children}
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 import { createThemedStyles, RADIUS, SIZE, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -28,11 +31,36 @@ export function showToast(tone: ToastTone, text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+/** The app and each modal mount one, because a modal covers the app's. The latest one shows the toasts. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const visibleToast = useRef<ToastShowParams | null>(null);
+
   // Below the header, so that the back button stays reachable.
   const topOffset = insets.top + SPACING.sm + SIZE.touchTarget + SPACING.sm;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
+
+  // The toast of a modal that closes moves to the host below it.
+  useEffect(
+    () => () => {
+      if (visibleToast.current) {
+        Toast.show(visibleToast.current);
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={topOffset}
+      onShow={toast => {
+        visibleToast.current = toast;
+      }}
+      onHide={() => {
+        visibleToast.current = null;
+      }}
+    />
+  );
 }
 
 function ToastBody({
