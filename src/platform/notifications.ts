@@ -14,6 +14,7 @@ import type {
   Notifications,
 } from '../shared/services/alerts';
 import type { Lifecycle, Logger } from '../shared/services/device';
+import { createSerialRunner } from '../shared/utils/createSerialRunner';
 import { createEmitter } from '../shared/utils/emitter';
 
 const CHANNEL_ID = 'alerts';
@@ -24,15 +25,8 @@ export function createNotifications(
   logger: Logger,
 ): Notifications {
   const presses = createEmitter<string>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Showing takes several native calls, so a later cancellation could otherwise overtake it. */
-  async function runInOrder(
-    runOperation: () => Promise<unknown>,
-  ): Promise<void> {
-    lastOperation = lastOperation.then(runOperation, runOperation);
-    await lastOperation;
-  }
+  // Showing takes several native calls, so a later cancellation could otherwise overtake it.
+  const runInOrder = createSerialRunner();
 
   function emitPress(notification: Notification | undefined): void {
     const payload = notification?.data?.payload;
@@ -67,20 +61,22 @@ export function createNotifications(
   return {
     onPress: presses.subscribe,
     showNotification: notification =>
-      runInOrder(async () =>
-        notifee.displayNotification(await prepareNotification(notification)),
-      ),
+      runInOrder(async () => {
+        await notifee.displayNotification(
+          await prepareNotification(notification),
+        );
+      }),
     scheduleNotification: (notification, timestamp) =>
-      runInOrder(async () =>
-        notifee.createTriggerNotification(
+      runInOrder(async () => {
+        await notifee.createTriggerNotification(
           await prepareNotification(notification),
           {
             type: TriggerType.TIMESTAMP,
             timestamp,
             alarmManager: { type: await getAlarmType() },
           },
-        ),
-      ),
+        );
+      }),
     cancelScheduled: id =>
       runInOrder(() => notifee.cancelTriggerNotification(id)),
     dismissNotification: id =>

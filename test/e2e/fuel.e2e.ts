@@ -102,7 +102,7 @@ test('a rejected refuel is corrected and arrives with its receipt', async ({
   await phone.pressControl('Take photo');
   await expect(phone.getControl('Remove photo')).toBeVisible();
   await phone.pressControl('Save refuel');
-  await expect(phone.getText('Waiting to send')).toBeVisible();
+  await expect(phone.getText('Queued')).toBeVisible();
   await insertRefuelAt100000Km(backend, fleet);
   await phone.setSwitch('airplaneMode', false);
 

@@ -13,7 +13,7 @@ import {
 } from '../support/proofSteps';
 import type { TestBackend } from '../support/startTestBackend';
 
-async function dispatchStop(backend: TestBackend, vehicleId: string) {
+async function insertActiveStop(backend: TestBackend, vehicleId: string) {
   const [stop] = await backend.runSql(
     `with route as (
        insert into routes (vehicle_id, name, status) values ($1, 'Praha – Brno', 'active') returning id
@@ -26,7 +26,7 @@ async function dispatchStop(backend: TestBackend, vehicleId: string) {
   return stop;
 }
 
-async function connectConsole(backend: TestBackend, companyId: string) {
+async function createConsoleClient(backend: TestBackend, companyId: string) {
   return createFileClient(
     backend.url,
     await createApiKey(backend.database, companyId),
@@ -80,7 +80,7 @@ test('acceptance check 11, link: a signature is stored on its stop', async ({
   fleet,
   phone,
 }) => {
-  const stop = await dispatchStop(backend, fleet.vehicleId);
+  const stop = await insertActiveStop(backend, fleet.vehicleId);
   await phone.signIn();
   await openNextStop(phone);
   await phone.pressControl('Signature');
@@ -94,7 +94,7 @@ test('acceptance check 11, link: a signature is stored on its stop', async ({
     stop_id: stop.id,
     signer_name: 'Petra Müller',
   });
-  const files = await connectConsole(backend, fleet.companyId);
+  const files = await createConsoleClient(backend, fleet.companyId);
   expect(
     await (await files.downloadFile(signature.storage_key)).text(),
   ).toContain(signature.svg_path);
@@ -104,7 +104,7 @@ test.describe('the signature pad', () => {
   test.use({ hasTouch: true });
 
   test.beforeEach(async ({ backend, fleet, phone }) => {
-    await dispatchStop(backend, fleet.vehicleId);
+    await insertActiveStop(backend, fleet.vehicleId);
     await phone.signIn();
     await openNextStop(phone);
     await phone.pressControl('Signature');
@@ -171,9 +171,31 @@ test('a photo captured offline survives a restart and reaches the console byte f
   await phone.setSwitch('airplaneMode', false);
 
   const document = await waitForRow(backend, 'documents', fleet.companyId);
-  const files = await connectConsole(backend, fleet.companyId);
+  const files = await createConsoleClient(backend, fleet.companyId);
   const response = await files.downloadFile(document.storage_key);
   expect(photo.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+test('a page survives a kill before Send and the deletion of its stop', async ({
+  backend,
+  fleet,
+  phone,
+}) => {
+  const stop = await insertActiveStop(backend, fleet.vehicleId);
+  await phone.signIn();
+  await openNextStop(phone);
+  await phone.pressControl('Capture document');
+  await phone.pressControl('Take photo');
+  await expect(phone.getControl('Send')).toBeVisible();
+  await backend.runSql('delete from stops where id = $1', [stop.id]);
+
+  await phone.restartApp();
+  await phone.pressControl('Continue');
+  await phone.pressControl('Send');
+
+  expect(await waitForRow(backend, 'documents', fleet.companyId)).toMatchObject(
+    { stop_id: null, stop_name: 'Frischelager Süd' },
+  );
 });
 
 test('a message goes out while a photo keeps failing', async ({
@@ -205,10 +227,10 @@ test('a file that the console attaches opens offline after a restart', async ({
   fleet,
   phone,
 }) => {
-  const stop = await dispatchStop(backend, fleet.vehicleId);
+  const stop = await insertActiveStop(backend, fleet.vehicleId);
   await phone.signIn();
   await openNextStop(phone);
-  const files = await connectConsole(backend, fleet.companyId);
+  const files = await createConsoleClient(backend, fleet.companyId);
   const { storageKey } = await files.uploadFile(buildConsignmentNote(88_213));
   await backend.runSql(
     'insert into route_files (route_id, storage_key) values ($1, $2)',

@@ -23,7 +23,7 @@ test('fuel directive and log', async ({ backend, fleet, page, phone }) => {
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 5_000);
-    await expect(phone.getText('No older refuels')).toBeInViewport({
+    await expect(phone.getText('There is nothing older.')).toBeInViewport({
       timeout: 200,
     });
   }).toPass();

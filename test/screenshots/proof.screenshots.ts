@@ -140,6 +140,21 @@ test('documents without data, and picked files', async ({ phone }) => {
   await saveScreenshot(phone, 'proof/review-file');
 });
 
+test('a document that was not sent', async ({ backend, fleet, phone }) => {
+  await seedRoutes(backend.database, fleet);
+  await phone.signIn();
+  await openNextStop(phone);
+  await phone.pressControl('Capture document');
+  await phone.pressControl('Take photo');
+  await phone.pressControl('Remove this page');
+  await saveScreenshot(phone, 'proof/remove-page');
+  await phone.restartApp();
+  await phone.getText('Unsent document').waitFor();
+  await saveScreenshotInAllSizes(phone, 'proof/draft-on-home');
+  await phone.pressControl('Documents');
+  await saveScreenshot(phone, 'proof/draft-in-documents');
+});
+
 test('camera problems', async ({ phone }) => {
   await phone.signIn();
   for (const switchName of ['cameraNotAsked', 'noCamera', 'cameraFailure']) {

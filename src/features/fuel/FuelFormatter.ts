@@ -125,6 +125,17 @@ export class FuelFormatter {
     ]);
   }
 
+  /** "Allowed · 12 km · up to 300 L" */
+  formatStationRule(
+    station: FuelDirectiveItem,
+    position: Position | null,
+  ): string {
+    return joinParts([
+      this.t(`fuel.directive.${station.rule}`),
+      this.formatStationFacts(station, position),
+    ]);
+  }
+
   private formatDistance(from: Position, to: Position): string {
     const kilometres = getDistanceMetres(from, to) / 1_000;
     return this.formatKilometres(

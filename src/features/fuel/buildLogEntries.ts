@@ -7,8 +7,7 @@ import {
   type FuelTotals,
 } from '@kilopost/domain';
 import type { FuelWrite } from '../../store/fuel/fuelWrites';
-
-export type SyncStatus = FuelWrite['status'] | 'sent';
+import { getDeliveryState, type DeliveryState } from '../outbox/deliveryStates';
 
 export interface MonthEntry {
   type: 'month';
@@ -24,7 +23,7 @@ interface RecordEntry {
   type: 'record';
   key: string;
   record: FuelRecord;
-  status: SyncStatus;
+  deliveryState: DeliveryState;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -45,10 +44,10 @@ export function buildLogEntries(source: LogSource): LogEntry[] {
   const rejectedRecords = writes
     .filter(({ status }) => status === 'rejected')
     .map(({ payload }) => payload.record);
-  const pendingStatuses = new Map(
+  const pendingStates = new Map(
     writes
       .filter(({ status }) => status !== 'rejected')
-      .map(({ payload, status }) => [payload.record.id, status]),
+      .map(write => [write.payload.record.id, getDeliveryState(write)]),
   );
   return [
     ...buildRecordEntries('rejected', rejectedRecords, () => 'rejected'),
@@ -57,7 +56,7 @@ export function buildLogEntries(source: LogSource): LogEntry[] {
       ...buildRecordEntries(
         month.startAt,
         month.records,
-        id => pendingStatuses.get(id) ?? 'sent',
+        id => pendingStates.get(id) ?? 'sent',
       ),
     ]),
   ];
@@ -92,13 +91,13 @@ function buildMonthEntry(
 function buildRecordEntries(
   groupKey: string,
   records: FuelRecord[],
-  getStatus: (recordId: string) => SyncStatus,
+  getState: (recordId: string) => DeliveryState,
 ): RecordEntry[] {
   return records.map((record, index) => ({
     type: 'record',
     key: `${groupKey}:${record.id}`,
     record,
-    status: getStatus(record.id),
+    deliveryState: getState(record.id),
     isFirst: index === 0,
     isLast: index === records.length - 1,
   }));

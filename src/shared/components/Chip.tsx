@@ -5,7 +5,7 @@ import type { IconName } from '../types/icons';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-interface ChipProps {
+export interface ChipProps {
   text: string;
   tone?: Tone;
   icon?: IconName;

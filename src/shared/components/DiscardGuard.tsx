@@ -11,12 +11,15 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set after a successful save. The guard then goes back without asking. */
   isSaved?: boolean;
+  /** Called when the driver confirms leaving. */
+  onDiscard?: () => void;
 }
 
 /** Asks before a changed form is left by the header, a swipe or Android's back button. */
 export function DiscardGuard({
   hasChanges,
   isSaved = false,
+  onDiscard,
 }: DiscardGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -48,6 +51,7 @@ export function DiscardGuard({
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
+        onDiscard?.();
       }}
       onClose={() => setBlockedAction(null)}
     />

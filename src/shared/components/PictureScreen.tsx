@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { Screen } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SPACING } from '../theme';
@@ -26,8 +27,7 @@ export function PictureScreen({
   hasList,
   ...headerProps
 }: PictureScreenProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const screenProps = isLandscape
     ? { isFullWidth: true }
     : { ...headerProps, footer };

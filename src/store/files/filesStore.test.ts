@@ -166,13 +166,13 @@ describe('the cache', () => {
   });
 });
 
-describe('enqueueWithFile', () => {
+describe('storeFile', () => {
   const photo = buildTemporaryFile('photo');
 
   it('removes the temporary file once its item is stored', async () => {
     const { files } = await startApp();
 
-    await files.enqueueWithFile(photo, async () => 'item id');
+    await files.storeFile(photo, async () => 'item id');
 
     expect(device.uploadStorage.removedTemporaryUris).toEqual([photo.uri]);
   });
@@ -180,7 +180,7 @@ describe('enqueueWithFile', () => {
   it('keeps only the temporary file when the item cannot be stored', async () => {
     const { files } = await startApp();
 
-    const saving = files.enqueueWithFile(photo, () =>
+    const saving = files.storeFile(photo, () =>
       Promise.reject(new Error('disk is full')),
     );
 

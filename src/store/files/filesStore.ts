@@ -21,14 +21,16 @@ interface TextFile {
 export interface FilesStore {
   cache: BoundedFileCache;
   downloads: FileDownloads;
+  /** Deletes files that no outbox item or draft refers to. It never rejects. */
+  removeStoredFiles: (files: StoredFile[]) => Promise<void>;
   /**
-   * Moves `source` to durable storage and passes it to `enqueueWrite`, whose
-   * item then owns it. If either step fails, `source` stays usable for a retry.
+   * Moves `source` to durable storage and passes it to `saveOwner`, which stores the
+   * outbox item or draft that refers to it. If either step fails, `source` stays usable.
    */
-  enqueueWithFile: (
+  storeFile: <Result>(
     source: TemporaryFile | TextFile,
-    enqueueWrite: (file: StoredFile) => Promise<string>,
-  ) => Promise<string>;
+    saveOwner: (file: StoredFile) => Promise<Result>,
+  ) => Promise<Result>;
   /** Opens the cache and keeps the files of the open routes in it. */
   startCaching: () => Unsubscribe;
 }
@@ -51,20 +53,26 @@ export function createFilesStore(
     cache,
     downloads,
 
-    async enqueueWithFile(source, enqueueWrite) {
+    async removeStoredFiles(files) {
+      await Promise.all(
+        files.map(({ name }) => uploadStorage.removeFile(name)),
+      ).catch(logRemovalFailure);
+    },
+
+    async storeFile(source, saveOwner) {
       const { fileName, mime } = source;
       const name = generateUuid() + getFileExtension(fileName);
       try {
         await ('uri' in source
           ? uploadStorage.importFile(source.uri, name)
           : uploadStorage.writeText(name, source.text));
-        const itemId = await enqueueWrite({ name, fileName, mime });
+        const result = await saveOwner({ name, fileName, mime });
         if ('uri' in source) {
           uploadStorage
             .removeTemporaryFile(source.uri)
             .catch(logRemovalFailure);
         }
-        return itemId;
+        return result;
       } catch (error) {
         await uploadStorage.removeFile(name).catch(logRemovalFailure);
         throw error;

@@ -7,13 +7,14 @@ import {
 } from '@kilopost/domain';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import type { HistoryStatus } from '../../shared/components/HistoryFooter';
 import type { SyncEngine } from '../../sync/SyncEngine';
 
 interface FuelHistoryState {
   records: FuelRecord[];
   /** The start of the oldest loaded month, or null before the first page. */
   startAt: string | null;
-  status: 'idle' | 'loading' | 'failed' | 'complete';
+  status: HistoryStatus;
 }
 
 const INITIAL_STATE: FuelHistoryState = {

@@ -16,7 +16,7 @@ import {
 } from '@kilopost/domain';
 import { z } from 'zod';
 import type { Barcode } from '../../shared/services/camera';
-import type { TemporaryFile } from '../../shared/services/files';
+import type { StoredFile } from '../../shared/services/UploadStorage';
 import type { Collection } from '../../sync/collections/Collection';
 import type { OutboxItem } from '../../sync/outbox/outboxItem';
 import type { SyncEngine } from '../../sync/SyncEngine';
@@ -33,7 +33,11 @@ import {
 // Scans come in runs of dozens, and a fetch after each would cost megabytes a stop.
 const WITHOUT_FETCH = { isExact: true };
 
-type PageFields = Omit<DocumentPayload, keyof TemporaryFile> & {
+/** A page's file in the upload storage. */
+export type StoredPage = StoredFile & { sizeBytes: number };
+
+type PageFields = Omit<DocumentPayload, keyof StoredPage> & {
+  driverId: string;
   /** The same for every page of a document. */
   createdAt: string;
 };
@@ -42,10 +46,7 @@ type PageFields = Omit<DocumentPayload, keyof TemporaryFile> & {
 export interface ProofStore {
   documents: Collection<Document[]>;
   scans: Collection<Scan[]>;
-  saveDocumentPage: (
-    file: TemporaryFile,
-    fields: PageFields,
-  ) => Promise<string>;
+  saveDocumentPage: (page: StoredPage, fields: PageFields) => Promise<string>;
   saveScan: (barcode: Barcode, target?: ProofTarget) => Promise<string>;
   saveSignature: (
     fields: SignatureFields,
@@ -104,16 +105,15 @@ export function createProofStore(
     documents,
     scans,
 
-    saveDocumentPage(source, { createdAt, ...fields }) {
-      const { fileName, mime, sizeBytes } = source;
-      const origin = sync.getWriteOrigin();
-      return files.enqueueWithFile(source, file =>
-        documentKind.enqueueWrite(
-          { ...fields, fileName, mime, sizeBytes },
-          { ...origin, file, createdAt },
-        ),
-      );
-    },
+    saveDocumentPage: ({ name, ...page }, { driverId, createdAt, ...fields }) =>
+      documentKind.enqueueWrite(
+        { ...fields, ...page },
+        {
+          driverId,
+          createdAt,
+          file: { name, fileName: page.fileName, mime: page.mime },
+        },
+      ),
 
     saveScan: (barcode, target) =>
       scanKind.enqueueWrite({ ...target, ...barcode }),
@@ -125,7 +125,7 @@ export function createProofStore(
         mime: 'image/svg+xml',
       };
       const origin = sync.getWriteOrigin();
-      return files.enqueueWithFile(source, file =>
+      return files.storeFile(source, file =>
         signatureKind.enqueueWrite(
           { ...target, ...fields },
           { ...origin, file },

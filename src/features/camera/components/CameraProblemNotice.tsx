@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../../shared/components/Banner';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import { useServices } from '../../../shared/services/ServicesContext';
 import type { CameraProblem } from '../hooks/useCamera';
 
@@ -51,13 +51,8 @@ export function CameraProblemNotice({
     return <Banner {...notice} />;
   }
   return (
-    <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
+    <ScrollingPane>
       <EmptyState {...notice} />
-    </ScrollView>
+    </ScrollingPane>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { flex: 1 },
-  content: { flexGrow: 1 },
-});

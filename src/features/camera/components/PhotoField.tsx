@@ -17,7 +17,7 @@ interface PhotoFieldProps {
   label: string;
   /** A new photo, an outbox item's `file`, or `{ storageKey }` of an uploaded one. */
   value: FileSource | null;
-  /** Null removes the photo. To save a new one, pass it to `files.enqueueWithFile`. */
+  /** Null removes the photo. To save a new one, pass it to `files.storeFile`. */
   onChange: (photo: TemporaryFile | null) => void;
 }
 

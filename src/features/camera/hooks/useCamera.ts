@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { usePermission } from '../../../shared/hooks/usePermission';
 import type {
   CameraHandle,
@@ -26,13 +26,9 @@ export interface Camera {
 
 /** The permission, state and controls of one `CameraViewport`. */
 export function useCamera(): Camera {
-  const { lifecycle, logger } = useServices();
+  const { logger } = useServices();
   const { status, wasDenied, requestAccess } = usePermission('camera');
-  const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(
-    lifecycle.onChange,
-    lifecycle.isInForeground,
-  );
+  const isScreenVisible = useIsScreenVisible();
   const handle = useRef<CameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{
     hasTorch: boolean;
@@ -71,7 +67,7 @@ export function useCamera(): Camera {
     takePhoto: async () => (await handle.current?.takePhoto()) ?? null,
     viewProps: {
       ref: handle,
-      isActive: isFocused && isInForeground,
+      isActive: isScreenVisible,
       isTorchOn,
       onReady: setCapabilities,
       onMissingCamera: reportMissingCamera,

@@ -1,9 +1,9 @@
 import type { StopDocument } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import { useIsConnected } from '../../../shared/hooks/useIsConnected';
 import { useStores } from '../../../store/hooks/useStores';
 import { FilePreview } from '../../files/components/FilePreview';
@@ -44,7 +44,7 @@ export function DocumentPicture({
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.placeholder}>
+    <ScrollingPane>
       {isMissing ? (
         <EmptyState
           icon="file-alert-outline"
@@ -62,8 +62,6 @@ export function DocumentPicture({
           }}
         />
       )}
-    </ScrollView>
+    </ScrollingPane>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../../shared/components/Row';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
-import { UploadStateChip } from '../../proof/components/UploadStateChip';
-import { useUploadState } from '../../proof/hooks/useUploadState';
+import { DeliveryChip } from '../../outbox/components/DeliveryChip';
+import { useDeliveryState } from '../../outbox/hooks/useDeliveryState';
 import { useDocumentSource } from '../hooks/useDocumentSource';
 import { PageThumbnail } from './PageThumbnail';
 
@@ -24,7 +24,7 @@ export function DocumentRow({
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const source = useDocumentSource(document);
-  const uploadState = useUploadState(document.id);
+  const deliveryState = useDeliveryState(document.id);
   const { pageNumber, pageCount } = document;
   const timeAndPage = joinParts([
     timeText,
@@ -36,8 +36,8 @@ export function DocumentRow({
       title={t(`documents.types.${document.type}`)}
       detail={joinParts([timeAndPage, stopName], '\n')}
       trailing={null}
-      chip={<UploadStateChip recordId={document.id} />}
-      trailingText={t(`proof.uploadStates.${uploadState}`)}
+      chip={<DeliveryChip recordId={document.id} />}
+      trailingText={t(`outbox.states.${deliveryState}`)}
       maxLineCount={2}
       onPress={() => navigation.navigate('Document', { document })}
     />

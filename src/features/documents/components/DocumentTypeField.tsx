@@ -1,8 +1,7 @@
 import { DOCUMENT_TYPES, type DocumentType } from '@kilopost/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet } from '../../../shared/components/ChoiceSheet';
-import { PickerField } from '../../../shared/components/PickerField';
+import { ChoiceField } from '../../../shared/components/ChoiceField';
 
 const TYPE_ICONS = {
   delivery_note: 'truck-delivery-outline',
@@ -21,33 +20,17 @@ export function DocumentTypeField({
   onChange,
 }: DocumentTypeFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectType(type: DocumentType): void {
-    setIsSheetOpen(false);
-    onChange(type);
-  }
-
+  const choices = DOCUMENT_TYPES.map(type => ({
+    value: type,
+    title: t(`documents.types.${type}`),
+    icon: TYPE_ICONS[type],
+  }));
   return (
-    <>
-      <PickerField
-        label={t('documents.type')}
-        valueText={t(`documents.types.${value}`)}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <ChoiceSheet
-          title={t('documents.type')}
-          choices={DOCUMENT_TYPES.map(type => ({
-            value: type,
-            title: t(`documents.types.${type}`),
-            icon: TYPE_ICONS[type],
-          }))}
-          selectedValue={value}
-          onSelect={selectType}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('documents.type')}
+      value={value}
+      choices={choices}
+      onChange={onChange}
+    />
   );
 }

@@ -15,21 +15,21 @@ import { CameraViewport } from '../../camera/components/CameraViewport';
 import { ShutterButton } from '../../camera/components/ShutterButton';
 import { useCamera } from '../../camera/hooks/useCamera';
 import { useFileInput } from '../../files/hooks/useFileInput';
-import type { DocumentDraft } from '../hooks/useDocumentDraft';
+import type { DraftEditor } from '../hooks/useDraftEditor';
 
 /** Gets one page from the camera, the gallery or a file. */
 export function PageCapture({
-  draft,
+  editor,
   stopName,
 }: {
-  draft: DocumentDraft;
+  editor: DraftEditor;
   stopName?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const { filePickers } = useServices();
   const camera = useCamera();
-  const input = useFileInput(draft.acceptPage);
-  const hasPages = draft.pages.length > 0;
+  const input = useFileInput(editor.acceptPage);
+  const hasPages = editor.pages.length > 0;
 
   // Unmounting the camera during a capture can crash Android, so Back is ignored meanwhile.
   usePreventRemove(input.isBusy, () => {});
@@ -39,7 +39,7 @@ export function PageCapture({
       title={t('documents.capture')}
       subtitle={joinParts([
         hasPages &&
-          t('documents.pageNumber', { pageNumber: draft.pageIndex + 1 }),
+          t('documents.pageNumber', { pageNumber: editor.pageIndex + 1 }),
         stopName,
       ])}
       picture={<CameraViewport camera={camera} />}
@@ -64,10 +64,10 @@ export function PageCapture({
               <Button
                 variant="outlined"
                 label={t('documents.reviewPages', {
-                  count: draft.pages.length,
+                  count: editor.pages.length,
                 })}
                 isDisabled={input.isBusy}
-                onPress={() => draft.reviewPage(draft.pageIndex)}
+                onPress={() => editor.reviewPage(editor.pageIndex)}
               />
             )}
             {canResolveProblem(camera) ? (

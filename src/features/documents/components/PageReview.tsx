@@ -3,32 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { EqualColumns } from '../../../shared/components/EqualColumns';
-import { IconButton } from '../../../shared/components/IconButton';
 import { PictureScreen } from '../../../shared/components/PictureScreen';
-import type { TemporaryFile } from '../../../shared/services/files';
 import { SPACING } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/joinParts';
+import type { StoredPage } from '../../../store/proof/proofStore';
 import { FilePreview } from '../../files/components/FilePreview';
 import { useFileSizeFormatter } from '../../files/hooks/useFileSizeFormatter';
-import type { DocumentDraft } from '../hooks/useDocumentDraft';
+import { useFileUri } from '../../files/hooks/useFileUri';
+import type { DraftEditor } from '../hooks/useDraftEditor';
 import { DocumentTypeField } from './DocumentTypeField';
 import { PageStrip } from './PageStrip';
+import { RemovePageButton } from './RemovePageButton';
 
 interface PageReviewProps {
-  draft: DocumentDraft;
-  page: TemporaryFile;
+  editor: DraftEditor;
+  page: StoredPage;
   stopName?: string;
 }
 
 /** Lets the driver check the pages, choose the type and send. */
 export function PageReview({
-  draft,
+  editor,
   page,
   stopName,
 }: PageReviewProps): ReactElement {
   const { t } = useTranslation();
   const formatFileSize = useFileSizeFormatter();
-  const totalBytes = draft.pages.reduce(
+  const { uri } = useFileUri(page);
+  const totalBytes = editor.pages.reduce(
     (sum, { sizeBytes }) => sum + sizeBytes,
     0,
   );
@@ -38,14 +40,19 @@ export function PageReview({
       subtitle={joinParts([formatFileSize(totalBytes), stopName])}
       picture={
         <>
-          <FilePreview key={page.uri} {...page} />
+          {uri && (
+            <FilePreview
+              key={uri}
+              uri={uri}
+              fileName={page.fileName}
+              mime={page.mime}
+            />
+          )}
           <View style={styles.removeButton}>
-            <IconButton
-              icon="trash-can-outline"
-              tone="danger"
-              label={t('documents.removePage')}
-              isDisabled={draft.isSaving}
-              onPress={draft.removePage}
+            <RemovePageButton
+              pageNumber={editor.pageIndex + 1}
+              isDisabled={editor.isSending}
+              onRemove={() => editor.discardPages([page])}
             />
           </View>
         </>
@@ -56,21 +63,21 @@ export function PageReview({
             variant="neutral"
             icon="camera-retake-outline"
             label={t('documents.retake')}
-            isDisabled={draft.isSaving}
-            onPress={() => draft.startCapture(draft.pageIndex)}
+            isDisabled={editor.isSending}
+            onPress={() => editor.startCapture(editor.pageIndex)}
           />
           <Button
             icon="send"
             label={t('documents.send')}
-            isBusy={draft.isSaving || draft.isSaved}
-            onPress={draft.saveDocument}
+            isBusy={editor.isSending}
+            onPress={editor.sendDocument}
           />
         </EqualColumns>
       }
     >
       <ScrollView bounces={false} contentContainerStyle={styles.controls}>
-        <PageStrip draft={draft} />
-        <DocumentTypeField value={draft.type} onChange={draft.setType} />
+        <PageStrip editor={editor} />
+        <DocumentTypeField value={editor.type} onChange={editor.setType} />
       </ScrollView>
     </PictureScreen>
   );

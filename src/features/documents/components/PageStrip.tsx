@@ -10,11 +10,11 @@ import {
   SIZE,
   SPACING,
 } from '../../../shared/theme';
-import type { DocumentDraft } from '../hooks/useDocumentDraft';
+import type { DraftEditor } from '../hooks/useDraftEditor';
 import { PageThumbnail } from './PageThumbnail';
 
 /** The captured pages, and the button that adds one. */
-export function PageStrip({ draft }: { draft: DocumentDraft }): ReactElement {
+export function PageStrip({ editor }: { editor: DraftEditor }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
@@ -29,15 +29,15 @@ export function PageStrip({ draft }: { draft: DocumentDraft }): ReactElement {
         }
         contentContainerStyle={styles.strip}
       >
-        {draft.pages.map((page, index) => (
+        {editor.pages.map((page, index) => (
           <Touchable
-            key={page.uri}
+            key={page.name}
             label={t('documents.pageNumber', { pageNumber: index + 1 })}
-            aria-selected={index === draft.pageIndex}
-            onPress={() => draft.reviewPage(index)}
+            aria-selected={index === editor.pageIndex}
+            onPress={() => editor.reviewPage(index)}
             style={[
               styles.page,
-              index === draft.pageIndex && styles.selectedPage,
+              index === editor.pageIndex && styles.selectedPage,
             ]}
           >
             <PageThumbnail
@@ -53,8 +53,8 @@ export function PageStrip({ draft }: { draft: DocumentDraft }): ReactElement {
         variant="outlined"
         icon="plus"
         label={t('documents.addPage')}
-        isDisabled={!draft.canAddPage || draft.isSaving}
-        onPress={() => draft.startCapture(draft.pages.length)}
+        isDisabled={!editor.canAddPage || editor.isSending}
+        onPress={() => editor.startCapture(editor.pages.length)}
       />
     </View>
   );

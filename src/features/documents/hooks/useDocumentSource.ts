@@ -1,6 +1,6 @@
 import type { StopDocument } from '@kilopost/domain';
 import type { FileSource } from '../../files/hooks/useFileUri';
-import { useOutboxItem } from '../../proof/hooks/useUploadState';
+import { useOutboxItem } from '../../outbox/hooks/useOutboxItem';
 
 /** Returns a page's file: the outbox's copy until it is sent, then the backend's. */
 export function useDocumentSource({

@@ -3,23 +3,24 @@ import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { PageCapture } from '../components/PageCapture';
 import { PageReview } from '../components/PageReview';
-import { useDocumentDraft } from '../hooks/useDocumentDraft';
+import { useDraftEditor } from '../hooks/useDraftEditor';
 
 export function CaptureDocumentScreen({
   route: { params: target },
 }: ScreenProps<'CaptureDocument'>): ReactElement {
-  const draft = useDocumentDraft(target);
-  const page = draft.pages[draft.pageIndex];
+  const editor = useDraftEditor(target);
+  const page = editor.pages[editor.pageIndex];
   return (
     <>
-      {page && !draft.isCapturing ? (
-        <PageReview draft={draft} page={page} stopName={target?.stopName} />
+      {page && !editor.isCapturing ? (
+        <PageReview editor={editor} page={page} stopName={target?.stopName} />
       ) : (
-        <PageCapture draft={draft} stopName={target?.stopName} />
+        <PageCapture editor={editor} stopName={target?.stopName} />
       )}
       <DiscardGuard
-        hasChanges={draft.pages.length > 0}
-        isSaved={draft.isSaved}
+        hasChanges={editor.pages.length > 0}
+        isSaved={editor.isSaved}
+        onDiscard={() => editor.discardPages(editor.pages)}
       />
     </>
   );

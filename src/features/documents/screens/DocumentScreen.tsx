@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { translateErrorCode } from '../../../i18n/translateErrorCode';
-import { Banner } from '../../../shared/components/Banner';
 import { RowGroup } from '../../../shared/components/Card';
 import { PictureScreen } from '../../../shared/components/PictureScreen';
 import { Row } from '../../../shared/components/Row';
@@ -14,8 +12,9 @@ import { useStores } from '../../../store/hooks/useStores';
 import { SystemViewerButton } from '../../files/components/SystemViewerButton';
 import { useFileSizeFormatter } from '../../files/hooks/useFileSizeFormatter';
 import { useFileUri } from '../../files/hooks/useFileUri';
-import { UploadStateChip } from '../../proof/components/UploadStateChip';
-import { useOutboxItem } from '../../proof/hooks/useUploadState';
+import { DeliveryChip } from '../../outbox/components/DeliveryChip';
+import { DeliveryProblemBanner } from '../../outbox/components/DeliveryProblemBanner';
+import { useOutboxItem } from '../../outbox/hooks/useOutboxItem';
 import { DocumentPicture } from '../components/DocumentPicture';
 import { useDocumentSource } from '../hooks/useDocumentSource';
 
@@ -60,29 +59,12 @@ export function DocumentScreen({
         />
       }
     >
-      {item?.status === 'failed' && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          text={t('outbox.failed')}
-          action={{
-            label: t('outbox.tryAgain'),
-            onPress: () => void sync.sender.retryItem(item.id),
-          }}
-        />
-      )}
-      {item?.status === 'rejected' && !isMissing && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          text={translateErrorCode(t, item.errorCode)}
-        />
-      )}
+      {item && !isMissing && <DeliveryProblemBanner item={item} />}
       <RowGroup>
         <Row
           title={formatter.formatDayAndTime(document.createdAt, now)}
           detail={joinParts([formatFileSize(document.sizeBytes), fileName])}
-          trailing={source && <UploadStateChip recordId={document.id} />}
+          trailing={source && <DeliveryChip recordId={document.id} />}
           maxLineCount={1}
         />
       </RowGroup>

@@ -34,7 +34,7 @@ it.each([
   ['Queued', network => network.setConnected(false)],
   ['Sending', network => network.stallRequests('POST /files')],
   [
-    'Refused',
+    'Not accepted',
     network =>
       network.interceptRequests('POST /files', () =>
         buildErrorResponse('payload_too_large'),

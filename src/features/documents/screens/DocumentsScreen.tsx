@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { HistoryFooter } from '../../../shared/components/HistoryFooter';
 import {
   LoadPlaceholder,
   StaleDataBanner,
@@ -13,9 +14,9 @@ import { Screen } from '../../../shared/components/Screen';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
-import { OlderRecordsFooter } from '../../proof/components/OlderRecordsFooter';
 import { useRecordHistory } from '../../proof/hooks/useRecordHistory';
 import { DocumentList } from '../components/DocumentList';
+import { DraftBanners } from '../components/DraftBanners';
 
 export function DocumentsScreen({
   navigation,
@@ -48,7 +49,12 @@ export function DocumentsScreen({
           <DocumentList
             documents={documents}
             status={status}
-            footer={<OlderRecordsFooter history={history} />}
+            footer={
+              <HistoryFooter
+                status={history.status}
+                onLoad={history.loadOlderRecords}
+              />
+            }
           />
         </>
       );
@@ -64,7 +70,10 @@ export function DocumentsScreen({
           title={t('documents.empty.title')}
           text={t('documents.empty.text')}
         />
-        <OlderRecordsFooter history={history} />
+        <HistoryFooter
+          status={history.status}
+          onLoad={history.loadOlderRecords}
+        />
       </>
     );
   }
@@ -81,6 +90,7 @@ export function DocumentsScreen({
         />
       }
     >
+      <DraftBanners />
       {renderBody()}
     </Screen>
   );

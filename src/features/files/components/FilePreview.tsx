@@ -1,9 +1,10 @@
 import { getFileKind } from '@kilopost/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { createThemedStyles, RADIUS, SPACING } from '../../../shared/theme';
 import { getFileSymbol } from '../getFileSymbol';
@@ -57,13 +58,13 @@ export function FilePreview({
         );
       default:
         return (
-          <ScrollView contentContainerStyle={styles.notice}>
+          <ScrollingPane>
             <EmptyState
               {...getFileSymbol(mime)}
               title={fileName}
               text={isUnreadable ? t('files.unreadable') : t('files.noPreview')}
             />
-          </ScrollView>
+          </ScrollingPane>
         );
     }
   }
@@ -92,7 +93,6 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
   },
   fill: { flex: 1 },
-  notice: { flexGrow: 1 },
   pageBadge: {
     position: 'absolute',
     bottom: SPACING.md,

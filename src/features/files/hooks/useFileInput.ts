@@ -16,7 +16,9 @@ export interface FileInput {
 }
 
 /** Takes files from the camera or a picker, and passes on those within the size limit. */
-export function useFileInput(onFile: (file: TemporaryFile) => void): FileInput {
+export function useFileInput(
+  onFile: (file: TemporaryFile) => void | Promise<void>,
+): FileInput {
   const { t } = useTranslation();
   const { logger } = useServices();
   const formatFileSize = useFileSizeFormatter();
@@ -25,7 +27,7 @@ export function useFileInput(onFile: (file: TemporaryFile) => void): FileInput {
   // State alone would let a second tap through before the next render.
   const isRunning = useRef(false);
 
-  function acceptFile(file: TemporaryFile): void {
+  async function acceptFile(file: TemporaryFile): Promise<void> {
     if (isFileTooLarge(file.sizeBytes)) {
       setErrorText(
         t('files.tooLarge', { size: formatFileSize(file.sizeBytes) }),
@@ -33,7 +35,7 @@ export function useFileInput(onFile: (file: TemporaryFile) => void): FileInput {
     } else if (file.sizeBytes === 0) {
       setErrorText(t('files.empty'));
     } else {
-      onFile(file);
+      await onFile(file);
     }
   }
 

@@ -1,12 +1,9 @@
 import type { FuelRecord } from '@kilopost/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  ChoiceSheet,
-  type Choice,
-} from '../../../shared/components/ChoiceSheet';
-import { PickerField } from '../../../shared/components/PickerField';
+import { ChoiceField } from '../../../shared/components/ChoiceField';
+import type { Choice } from '../../../shared/components/ChoiceSheet';
 import type { RefuelControl } from '../refuelFormSchema';
 
 interface CurrencyFieldProps {
@@ -21,7 +18,6 @@ export function CurrencyField({
 }: CurrencyFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'currency' });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function listChoices(): Choice<string>[] {
     const names: Record<string, string> = t('fuel.currencies', {
@@ -39,28 +35,17 @@ export function CurrencyField({
   }
 
   function selectCurrency(currency: string): void {
-    setIsSheetOpen(false);
     field.onChange(currency);
     // Marks the field as touched, so that a station suggestion leaves it alone.
     field.onBlur();
   }
 
   return (
-    <>
-      <PickerField
-        label={t('fuel.form.currency')}
-        valueText={field.value}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <ChoiceSheet
-          title={t('fuel.form.currency')}
-          choices={listChoices()}
-          selectedValue={field.value}
-          onSelect={selectCurrency}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('fuel.form.currency')}
+      value={field.value}
+      choices={listChoices()}
+      onChange={selectCurrency}
+    />
   );
 }

@@ -7,10 +7,10 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListGap } from '../../../shared/components/ListGap';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
 import { Row } from '../../../shared/components/Row';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import type { Directives } from '../hooks/useDirectives';
 import { useFuelFormatter } from '../hooks/useFuelFormatter';
-import { ScrollingPane } from './ScrollingPane';
 import { StationList } from './StationList';
 
 export function DirectivePane({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
+import { NoVehicleNotice } from '../../../shared/components/NoVehicleNotice';
 import { Screen } from '../../../shared/components/Screen';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
@@ -13,12 +13,7 @@ export function FuelUnavailable(): ReactElement {
   return (
     <Screen title={t('fuel.title')}>
       {profile.isLoaded ? (
-        <EmptyState
-          icon="truck-alert-outline"
-          tone="warning"
-          title={t('fuel.noVehicle.title')}
-          text={t('fuel.noVehicle.text')}
-        />
+        <NoVehicleNotice text={t('fuel.noVehicle')} />
       ) : (
         <LoadPlaceholder status={profile} />
       )}

@@ -1,21 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { CardSegment } from '../../../shared/components/Card';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { HistoryFooter } from '../../../shared/components/HistoryFooter';
 import { ListGap } from '../../../shared/components/ListGap';
 import {
   LoadPlaceholder,
   type LoadStatus,
 } from '../../../shared/components/LoadState';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { useStores } from '../../../store/hooks/useStores';
 import type { LogEntry } from '../buildLogEntries';
 import { useFuelLog } from '../hooks/useFuelLog';
 import { MonthCard } from './MonthCard';
-import { OlderMonthsFooter } from './OlderMonthsFooter';
 import { RecordRow } from './RecordRow';
-import { ScrollingPane } from './ScrollingPane';
 
 export function LogPane({
   status,
@@ -24,9 +25,10 @@ export function LogPane({
 }): ReactElement {
   const { t } = useTranslation();
   const { history } = useStores().fuel;
+  const historyStatus = useStore(history.store, state => state.status);
   const entries = useFuelLog(status.isLoaded);
   const hasRejectedRecords = entries.some(
-    entry => entry.type === 'record' && entry.status === 'rejected',
+    entry => entry.type === 'record' && entry.deliveryState === 'rejected',
   );
 
   function loadOlderMonths(): void {
@@ -65,10 +67,9 @@ export function LogPane({
         ) : null
       }
       ListFooterComponent={
-        <>
-          {status.isLoaded && <OlderMonthsFooter />}
-          <ListGap />
-        </>
+        status.isLoaded ? (
+          <HistoryFooter status={historyStatus} onLoad={loadOlderMonths} />
+        ) : null
       }
       onEndReached={loadOlderMonths}
       onEndReachedThreshold={2}
@@ -92,7 +93,7 @@ function renderEntry({ item }: { item: LogEntry }): ReactElement {
   return (
     <>
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-        <RecordRow record={item.record} status={item.status} />
+        <RecordRow record={item.record} deliveryState={item.deliveryState} />
       </CardSegment>
       {item.isLast && <ListGap />}
     </>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
+import { FigureRow } from '../../../shared/components/FigureRow';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SPACING } from '../../../shared/theme';
 import type { MonthEntry } from '../buildLogEntries';
 import { useFuelFormatter } from '../hooks/useFuelFormatter';
-import { FigureRow } from './FigureRow';
 
 export function MonthCard({ month }: { month: MonthEntry }): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { JPEG_MIME } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ export function Receipt({
     const file = {
       uri,
       fileName: `${t('fuel.form.receipt')}.jpg`,
-      mime: 'image/jpeg',
+      mime: JPEG_MIME,
     };
     return (
       <>

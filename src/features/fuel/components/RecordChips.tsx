@@ -1,26 +1,9 @@
 import type { FuelRecord } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../shared/components/Chip';
+import { Chip, type ChipProps } from '../../../shared/components/Chip';
 import { SPACING } from '../../../shared/theme';
-import type { SyncStatus } from '../buildLogEntries';
-
-type ChipProps = ComponentProps<typeof Chip>;
-
-const STATUS_APPEARANCES: Record<SyncStatus, Omit<ChipProps, 'text'>> = {
-  sent: { tone: 'success', icon: 'check' },
-  queued: { tone: 'textSecondary', icon: 'clock-outline' },
-  failed: { tone: 'danger', icon: 'cloud-alert-outline' },
-  rejected: { tone: 'danger', icon: 'alert-circle-outline' },
-};
-
-export function getStatusChip(t: TFunction, status: SyncStatus): ChipProps {
-  return {
-    ...STATUS_APPEARANCES[status],
-    text: t(`fuel.record.statuses.${status}`),
-  };
-}
 
 export function getFlagChips(t: TFunction, record: FuelRecord): ChipProps[] {
   return [

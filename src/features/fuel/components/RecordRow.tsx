@@ -8,16 +8,19 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { SPACING } from '../../../shared/theme';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
-import type { SyncStatus } from '../buildLogEntries';
+import {
+  getDeliveryChip,
+  type DeliveryState,
+} from '../../outbox/deliveryStates';
 import { useFuelFormatter } from '../hooks/useFuelFormatter';
-import { getFlagChips, getStatusChip, RecordChips } from './RecordChips';
+import { getFlagChips, RecordChips } from './RecordChips';
 
 export function RecordRow({
   record,
-  status,
+  deliveryState,
 }: {
   record: FuelRecord;
-  status: SyncStatus;
+  deliveryState: DeliveryState;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
@@ -30,7 +33,7 @@ export function RecordRow({
     record.fullTank && t('fuel.log.full'),
   ]);
   const chips = getFlagChips(t, record).concat(
-    status === 'sent' ? [] : getStatusChip(t, status),
+    deliveryState === 'sent' ? [] : getDeliveryChip(t, deliveryState),
   );
 
   return (

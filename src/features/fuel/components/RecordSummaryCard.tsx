@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
-import type { SyncStatus } from '../buildLogEntries';
+import { FigureRow } from '../../../shared/components/FigureRow';
+import {
+  getDeliveryChip,
+  type DeliveryState,
+} from '../../outbox/deliveryStates';
 import { useFuelFormatter } from '../hooks/useFuelFormatter';
-import { FigureRow } from './FigureRow';
-import { getFlagChips, getStatusChip, RecordChips } from './RecordChips';
+import { getFlagChips, RecordChips } from './RecordChips';
 
 export function RecordSummaryCard({
   record,
-  status,
+  deliveryState,
 }: {
   record: FuelRecord;
-  status: SyncStatus;
+  deliveryState: DeliveryState;
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFuelFormatter();
@@ -46,7 +49,7 @@ export function RecordSummaryCard({
         ]}
       />
       <RecordChips
-        chips={[...getFlagChips(t, record), getStatusChip(t, status)]}
+        chips={[...getFlagChips(t, record), getDeliveryChip(t, deliveryState)]}
       />
     </Card>
   );

@@ -19,13 +19,13 @@ import { useNow } from '../../../store/hooks/useNow';
 import { useCompanyTimeZone } from '../../../store/hooks/useProfile';
 import { useStores } from '../../../store/hooks/useStores';
 import { PhotoField } from '../../camera/components/PhotoField';
+import { DeliveryProblemBanner } from '../../outbox/components/DeliveryProblemBanner';
 import { useFuelRecord, useFuelRecords } from '../hooks/useFuelRecords';
 import { useRefuelForm, type RefuelSubject } from '../hooks/useRefuelForm';
 import { useSaveRefuel } from '../hooks/useSaveRefuel';
 import { CurrencyField } from './CurrencyField';
 import { LiveTotal } from './LiveTotal';
 import { StationField } from './StationField';
-import { WriteProblemBanner } from './WriteProblemBanner';
 
 export function RefuelForm({
   subject,
@@ -78,7 +78,7 @@ export function RefuelForm({
       }
     >
       {latestVersion?.write && (
-        <WriteProblemBanner write={latestVersion.write} />
+        <DeliveryProblemBanner item={latestVersion.write} />
       )}
       <StationField
         control={control}

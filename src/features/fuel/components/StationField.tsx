@@ -1,28 +1,19 @@
 import {
   normalizeStationName,
   type FuelDirective,
-  type FuelDirectiveItem,
   type FuelRecord,
 } from '@kilopost/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { ChoiceSheet } from '../../../shared/components/ChoiceSheet';
+import { Keyboard } from 'react-native';
 import { FormTextField } from '../../../shared/components/FormTextField';
-import { Icon } from '../../../shared/components/Icon';
-import { Pill } from '../../../shared/components/Pill';
-import { SPACING } from '../../../shared/theme';
-import { joinParts } from '../../../shared/utils/joinParts';
 import { useFuelFormatter } from '../hooks/useFuelFormatter';
 import { usePosition } from '../hooks/usePosition';
 import { listStationSuggestions } from '../listStationSuggestions';
 import type { RefuelControl } from '../refuelFormSchema';
-import { RULE_APPEARANCES } from './StationRow';
-
-const MAX_PILL_COUNT = 6;
-/** Stations beyond these are found by typing. */
-const MAX_CHOICE_COUNT = 20;
+import { StationPills } from './StationPills';
+import { StationSheet } from './StationSheet';
 
 interface StationFieldProps {
   control: RefuelControl;
@@ -59,16 +50,9 @@ export function StationField({
     ({ normalizedName }) => normalizedName === query,
   );
 
-  function describeItem(item: FuelDirectiveItem): string {
-    return joinParts([
-      t(`fuel.directive.${item.rule}`),
-      formatter.formatStationFacts(item, position),
-    ]);
-  }
-
   function getHint(): string | undefined {
     if (exactMatch?.item) {
-      return describeItem(exactMatch.item);
+      return formatter.formatStationRule(exactMatch.item, position);
     }
     const isUnlisted = directive && query && !matches.some(({ item }) => item);
     return isUnlisted ? t('fuel.form.notListed') : undefined;
@@ -114,52 +98,13 @@ export function StationField({
         onSubmitEditing={onSubmitEditing}
       />
       {!exactMatch && matches.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.pillStrip}
-          contentContainerStyle={styles.pills}
-        >
-          {matches.slice(0, MAX_PILL_COUNT).map(({ name, item }) => (
-            <Pill
-              key={name}
-              label={name}
-              leading={
-                item && (
-                  <Icon
-                    name={RULE_APPEARANCES[item.rule].icon}
-                    color={RULE_APPEARANCES[item.rule].tone}
-                    size={20}
-                  />
-                )
-              }
-              onPress={() => selectStation(name)}
-            />
-          ))}
-        </ScrollView>
+        <StationPills suggestions={matches} onSelect={selectStation} />
       )}
       {isSheetOpen && (
-        <ChoiceSheet
-          title={t('fuel.form.chooseStation')}
-          choices={suggestions
-            .slice(0, MAX_CHOICE_COUNT)
-            .map(({ name, item }) =>
-              item
-                ? {
-                    value: name,
-                    title: name,
-                    detail: describeItem(item),
-                    ...RULE_APPEARANCES[item.rule],
-                  }
-                : {
-                    value: name,
-                    title: name,
-                    detail: t('fuel.form.usedBefore'),
-                    icon: 'history',
-                  },
-            )}
-          selectedValue={exactMatch?.name ?? null}
+        <StationSheet
+          suggestions={suggestions}
+          position={position}
+          selectedName={exactMatch?.name ?? null}
           onSelect={selectStation}
           onClose={() => setIsSheetOpen(false)}
         />
@@ -167,8 +112,3 @@ export function StationField({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pillStrip: { flexGrow: 0 },
-  pills: { gap: SPACING.sm },
-});

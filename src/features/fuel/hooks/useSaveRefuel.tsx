@@ -81,7 +81,7 @@ export function useSaveRefuel(
       return enqueueRecord({ ...record, receiptKey: receipt.storageKey });
     }
     return 'uri' in receipt
-      ? files.enqueueWithFile(receipt, file => enqueueRecord(record, file))
+      ? files.storeFile(receipt, file => enqueueRecord(record, file))
       : enqueueRecord(record, receipt);
   }
 

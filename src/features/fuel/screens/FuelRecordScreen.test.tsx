@@ -136,7 +136,7 @@ describe('correcting a queued refuel', () => {
 
     await pressControl('Save refuel');
 
-    expect(screen.getByText('Sent to dispatch')).toBeOnTheScreen();
+    expect(screen.getByText('Sent')).toBeOnTheScreen();
     expect(await readReceipt(backend)).toBe('picked photo');
   });
 });
@@ -202,7 +202,7 @@ it('sends a failed refuel on Try again', async () => {
 
   await pressControl('Try again');
 
-  expect(screen.getByText('Sent to dispatch')).toBeOnTheScreen();
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
 it('loads the receipt on Retry after a failed download', async () => {

@@ -8,10 +8,11 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useNow } from '../../../store/hooks/useNow';
 import { useActiveDriver } from '../../../store/hooks/useProfile';
+import { DeliveryProblemBanner } from '../../outbox/components/DeliveryProblemBanner';
 import { DiscardItemSheet } from '../../outbox/components/DiscardItemSheet';
+import { getDeliveryState } from '../../outbox/deliveryStates';
 import { Receipt } from '../components/Receipt';
 import { RecordSummaryCard } from '../components/RecordSummaryCard';
-import { WriteProblemBanner } from '../components/WriteProblemBanner';
 import { useFuelRecord } from '../hooks/useFuelRecords';
 
 export function FuelRecordScreen({
@@ -59,8 +60,11 @@ export function FuelRecordScreen({
         )
       }
     >
-      {write && <WriteProblemBanner write={write} />}
-      <RecordSummaryCard record={record} status={write?.status ?? 'sent'} />
+      {write && <DeliveryProblemBanner item={write} />}
+      <RecordSummaryCard
+        record={record}
+        deliveryState={getDeliveryState(write)}
+      />
       <Receipt receipt={receipt} />
       {!isOwnRecord && (
         <Banner

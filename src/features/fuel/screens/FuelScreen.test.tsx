@@ -184,7 +184,7 @@ describe('the log tab', () => {
 
     expect(
       screen.getByRole('button', {
-        name: /^Autohof Oberpfalz, 412.5 L.*Waiting to send/,
+        name: /^Autohof Oberpfalz, 412.5 L.*Queued/,
       }),
     ).toBeOnTheScreen();
   });

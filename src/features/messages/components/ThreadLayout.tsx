@@ -20,12 +20,12 @@ export function ThreadLayout({
 }: ThreadLayoutProps): ReactElement {
   const styles = useStyles();
   const isWide = useIsWideWindow();
-  // With the keyboard open, a small phone has no room left for the thread otherwise.
-  const hasRoomAbove = !useIsKeyboardVisible() && !isWide;
+  // With the keyboard open, a small phone has no space left for the thread otherwise.
+  const hasSpaceAbove = !useIsKeyboardVisible() && !isWide;
   return (
     <>
-      {hasRoomAbove && banner}
-      {hasRoomAbove && dayScroller}
+      {hasSpaceAbove && banner}
+      {hasSpaceAbove && dayScroller}
       <View style={styles.columns}>
         <View style={styles.threadColumn}>
           <View style={styles.threadColumn}>{children}</View>

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { useServices } from '../../../shared/services/ServicesContext';
+import { useEffect } from 'react';
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import type { ThreadStore } from '../../../store/messages/ThreadStore';
 import type { ThreadRow } from '../buildThreadRows';
 
@@ -9,16 +8,11 @@ export function useReadReceipts(
   threadStore: ThreadStore,
   visibleRows: ThreadRow[],
 ): void {
-  const { lifecycle } = useServices();
-  const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(
-    lifecycle.onChange,
-    lifecycle.isInForeground,
-  );
+  const isScreenVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (isFocused && isInForeground) {
+    if (isScreenVisible) {
       void threadStore.markShownAsRead(visibleRows.map(row => row.message));
     }
-  }, [isFocused, isInForeground, threadStore, visibleRows]);
+  }, [isScreenVisible, threadStore, visibleRows]);
 }

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -9,7 +9,9 @@ import {
   LoadPlaceholder,
   StaleDataBanner,
 } from '../../../shared/components/LoadState';
+import { NoVehicleNotice } from '../../../shared/components/NoVehicleNotice';
 import { Screen } from '../../../shared/components/Screen';
+import { ScrollingPane } from '../../../shared/components/ScrollingPane';
 import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useProfile } from '../../../store/hooks/useProfile';
@@ -52,12 +54,7 @@ export function MessagesScreen(): ReactElement {
   if (profile?.vehicle === null) {
     return (
       <Screen title={t('messages.dispatch')}>
-        <EmptyState
-          icon="truck-alert-outline"
-          tone="warning"
-          title={t('home.noVehicle.title')}
-          text={t('messages.noVehicle')}
-        />
+        <NoVehicleNotice text={t('messages.noVehicle')} />
       </Screen>
     );
   }
@@ -101,7 +98,7 @@ export function MessagesScreen(): ReactElement {
             onShowLatest={showLatestMessage}
           />
         ) : (
-          <ScrollView contentContainerStyle={styles.placeholder}>
+          <ScrollingPane>
             {status.isLoaded ? (
               <EmptyState
                 icon="message-text-outline"
@@ -111,11 +108,9 @@ export function MessagesScreen(): ReactElement {
             ) : (
               <LoadPlaceholder status={status} />
             )}
-          </ScrollView>
+          </ScrollingPane>
         )}
       </ThreadLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });

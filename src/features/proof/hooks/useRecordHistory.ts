@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../shared/components/ToastHost';
+import type { HistoryStatus } from '../../../shared/components/HistoryFooter';
 import { useCollectionView } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import type { Collection } from '../../../sync/collections/Collection';
@@ -8,8 +7,7 @@ import type { Collection } from '../../../sync/collections/Collection';
 export interface RecordHistory<Item> {
   /** The recent records, then the older ones that were loaded. */
   records: Item[];
-  isComplete: boolean;
-  isLoading: boolean;
+  status: HistoryStatus;
   loadOlderRecords: () => void;
 }
 
@@ -18,11 +16,10 @@ export function useRecordHistory<Item extends { id: string }>(
   collection: Collection<Item[]>,
   getTime: (record: Item) => string,
 ): RecordHistory<Item> {
-  const { t } = useTranslation();
   const { api, clock, outbox, services } = useStores().sync;
   const recentRecords = useCollectionView(collection).data;
   const [loadedRecords, setLoadedRecords] = useState<Item[]>([]);
-  const [status, setStatus] = useState<'idle' | 'loading' | 'complete'>('idle');
+  const [status, setStatus] = useState<HistoryStatus>('idle');
 
   const records = useMemo(() => {
     const recentIds = new Set(recentRecords.map(record => record.id));
@@ -48,15 +45,13 @@ export function useRecordHistory<Item extends { id: string }>(
       setStatus(page.length === 0 ? 'complete' : 'idle');
     } catch (error) {
       services.logger.warn(`Could not fetch older ${name}`, error);
-      showToast('warning', t('common.load.errorText'));
-      setStatus('idle');
+      setStatus('failed');
     }
   }
 
   return {
     records,
-    isComplete: status === 'complete',
-    isLoading: status === 'loading',
+    status,
     loadOlderRecords: () => void fetchOlderPage(),
   };
 }

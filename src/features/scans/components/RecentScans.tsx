@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HistoryFooter } from '../../../shared/components/HistoryFooter';
 import { ListGap } from '../../../shared/components/ListGap';
 import { StaleDataBanner } from '../../../shared/components/LoadState';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
-import { OlderRecordsFooter } from '../../proof/components/OlderRecordsFooter';
 import { useRecordHistory } from '../../proof/hooks/useRecordHistory';
 import { ScanList } from './ScanList';
 
@@ -34,7 +34,12 @@ export function RecentScans(): ReactElement {
               {isStale && <ListGap />}
             </>
           }
-          footer={<OlderRecordsFooter history={history} />}
+          footer={
+            <HistoryFooter
+              status={history.status}
+              onLoad={history.loadOlderRecords}
+            />
+          }
         />
       )}
     </>

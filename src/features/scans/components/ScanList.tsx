@@ -9,7 +9,7 @@ import { Row } from '../../../shared/components/Row';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useNow } from '../../../store/hooks/useNow';
-import { UploadStateChip } from '../../proof/components/UploadStateChip';
+import { DeliveryChip } from '../../outbox/components/DeliveryChip';
 import { describeSymbology } from '../describeSymbology';
 
 interface ScanListProps {
@@ -40,7 +40,7 @@ export function ScanList({
               formatter.formatShortTime(item.scannedAt, now),
               item.stopName ?? describeSymbology(item.symbology, t),
             ])}
-            chip={<UploadStateChip recordId={item.id} />}
+            chip={<DeliveryChip recordId={item.id} />}
             maxLineCount={2}
           />
         </CardSegment>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import { PictureScreen } from '../../../shared/components/PictureScreen';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { useIsLandscape } from '../../../shared/hooks/useIsLandscape';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCollectionView } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
@@ -23,14 +23,13 @@ export function ScanScreen({
   route: { params: target },
 }: ScreenProps<'Scan'>): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const camera = useCamera();
   const stop = useStop(target?.stopId);
   const recentScans = useCollectionView(useStores().proof.scans).data;
   const session = useScanSession(target, stop?.scans ?? []);
   const [isTyping, setIsTyping] = useState(false);
   const { pendingCode, isRepeat } = session;
-  const isLandscape = width > height;
   // In portrait, an empty list leaves its space to the explanation of a camera problem.
   const hasPanel =
     isLandscape ||

@@ -12,7 +12,7 @@ import { CardSegment } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Row';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/joinParts';
-import { UploadStateChip } from '../../proof/components/UploadStateChip';
+import { DeliveryChip } from '../../outbox/components/DeliveryChip';
 import { InkPath } from './InkPath';
 
 const DRAWING_HEIGHT = 120;
@@ -38,7 +38,7 @@ export function SignatureCard({
           t('signatures.signedAt', { time: timeText }),
           signature.remarks,
         ])}
-        trailing={<UploadStateChip recordId={signature.id} />}
+        trailing={<DeliveryChip recordId={signature.id} />}
       />
       <View
         accessible

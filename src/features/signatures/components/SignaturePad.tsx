@@ -16,7 +16,7 @@ import type { SignatureDrawing } from '../hooks/useSignatureDrawing';
 import { useStrokeGesture } from '../hooks/useStrokeGesture';
 import { InkPath } from './InkPath';
 
-const MIN_PAD_HEIGHT = 200;
+export const MIN_PAD_HEIGHT = 200;
 const PEN_WIDTH = 3;
 
 export function SignaturePad({

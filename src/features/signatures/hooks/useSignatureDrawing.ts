@@ -11,7 +11,7 @@ interface PadSize {
 }
 
 /** Strokes with the size of the pad that they were drawn on. */
-type Sketch = PadSize & { strokes: Polyline[] };
+type StrokeSet = PadSize & { strokes: Polyline[] };
 
 export interface SignatureDrawing {
   /** In the coordinates of the pad at its current size. */
@@ -23,28 +23,31 @@ export interface SignatureDrawing {
   clearStrokes: () => void;
 }
 
-const EMPTY_SKETCH: Sketch = { width: 0, height: 0, strokes: [] };
+const EMPTY_STROKE_SET: StrokeSet = { width: 0, height: 0, strokes: [] };
 
 /** Holds the strokes outside the pad, and fits them into it after a rotation. */
 export function useSignatureDrawing(): SignatureDrawing {
-  const [padSize, setPadSize] = useState<PadSize>(EMPTY_SKETCH);
-  // A resize leaves the sketch alone, so strokes that shrank for the keyboard grow back.
-  const [sketch, setSketch] = useState(EMPTY_SKETCH);
+  const [padSize, setPadSize] = useState<PadSize>(EMPTY_STROKE_SET);
+  // A resize does not change it, so strokes that shrank for the keyboard grow back.
+  const [strokeSet, setStrokeSet] = useState(EMPTY_STROKE_SET);
   return {
-    strokes: useMemo(() => fitSketch(sketch, padSize), [padSize, sketch]),
-    svgPath: useMemo(() => buildSignaturePath(sketch.strokes), [sketch]),
+    strokes: useMemo(
+      () => fitStrokeSet(strokeSet, padSize),
+      [padSize, strokeSet],
+    ),
+    svgPath: useMemo(() => buildSignaturePath(strokeSet.strokes), [strokeSet]),
     setPadSize,
     addStroke: stroke =>
-      setSketch(previous => ({
+      setStrokeSet(previous => ({
         ...padSize,
-        strokes: [...fitSketch(previous, padSize), stroke],
+        strokes: [...fitStrokeSet(previous, padSize), stroke],
       })),
-    clearStrokes: () => setSketch(EMPTY_SKETCH),
+    clearStrokes: () => setStrokeSet(EMPTY_STROKE_SET),
   };
 }
 
-function fitSketch(
-  { width, height, strokes }: Sketch,
+function fitStrokeSet(
+  { width, height, strokes }: StrokeSet,
   padSize: PadSize,
 ): Polyline[] {
   const isResized = width !== padSize.width || height !== padSize.height;

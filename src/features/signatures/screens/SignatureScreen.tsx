@@ -7,23 +7,24 @@ import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { FormScrollView } from '../../../shared/components/FormScrollView';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useIsLandscape } from '../../../shared/hooks/useIsLandscape';
 import { SPACING } from '../../../shared/theme';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useStop } from '../../proof/hooks/useStop';
 import { HandoverSummary } from '../components/HandoverSummary';
-import { SignaturePad } from '../components/SignaturePad';
+import { MIN_PAD_HEIGHT, SignaturePad } from '../components/SignaturePad';
 import { SignerFields } from '../components/SignerFields';
 import { useSignatureForm } from '../hooks/useSignatureForm';
 
 /** In a lower portrait window, the summary would push the pad out of view. */
 const MIN_HEIGHT_FOR_SUMMARY = 720;
-const MIN_PAD_HEIGHT = 200;
 
 export function SignatureScreen({
   route: { params: target },
 }: ScreenProps<'Signature'>): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const stop = useStop(target.stopId);
   const {
     form,
@@ -60,7 +61,7 @@ export function SignatureScreen({
 
   return (
     <>
-      {width > height ? (
+      {isLandscape ? (
         <Screen isScrollable={false} isFullWidth>
           <View style={styles.columns}>
             <View style={styles.formColumn}>

@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateErrorCode } from '../../../i18n/translateErrorCode';
 import { Banner } from '../../../shared/components/Banner';
-import type { FuelWrite } from '../../../store/fuel/fuelWrites';
 import { useStores } from '../../../store/hooks/useStores';
+import type { OutboxItem } from '../../../sync/outbox/outboxItem';
 
-/** Says why a refuel has not reached dispatch. A queued one needs no banner. */
-export function WriteProblemBanner({
-  write,
+/** Says why an item has not reached dispatch. A queued one needs no banner. */
+export function DeliveryProblemBanner({
+  item,
 }: {
-  write: FuelWrite;
+  item: OutboxItem;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { sender } = useStores().sync;
-  switch (write.status) {
+
+  switch (item.status) {
     case 'queued':
       return null;
     case 'rejected':
@@ -21,7 +22,7 @@ export function WriteProblemBanner({
         <Banner
           tone="danger"
           icon="alert-circle-outline"
-          text={translateErrorCode(t, write.errorCode)}
+          text={translateErrorCode(t, item.errorCode)}
         />
       );
     case 'failed':
@@ -32,7 +33,7 @@ export function WriteProblemBanner({
           text={t('outbox.failed')}
           action={{
             label: t('outbox.tryAgain'),
-            onPress: () => void sender.retryItem(write.id),
+            onPress: () => void sender.retryItem(item.id),
           }}
         />
       );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-/** Holds what a pane shows in place of its list, which can be taller than a landscape window. */
+/** Fills its parent with a notice or placeholder, which can be taller than a landscape window. */
 export function ScrollingPane({
   children,
 }: {
