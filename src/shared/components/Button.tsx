@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type GestureResponderEvent } from 'react-native';
 import {
   createThemedStyles,
   RADIUS,
@@ -9,6 +9,7 @@ import {
   type ColorName,
 } from '../theme';
 import type { IconName } from '../types/icons';
+import { registerTap } from '../utils/registerTap';
 import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -42,10 +43,18 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
+
+  // The next screen or sheet has its own button under the finger, such as Arrived after Save.
+  function pressUnlessRepeated(event: GestureResponderEvent): void {
+    if (!registerTap(event).isRepeat) {
+      onPress();
+    }
+  }
+
   return (
     <Touchable
       label={label}
-      onPress={isBusy ? undefined : onPress}
+      onPress={isBusy ? undefined : pressUnlessRepeated}
       disabled={isDisabled}
       aria-busy={isBusy}
       style={[styles.button, styles[variant]]}
