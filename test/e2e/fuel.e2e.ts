@@ -1,9 +1,10 @@
 import type { Fleet } from '../../dev/seed/seedFleet';
 import { fillRefuelOnPhone } from '../support/fillRefuelOnPhone';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import type { TestBackend } from '../support/startTestBackend';
 
-function dispatchDirective(backend: TestBackend, { vehicleId }: Fleet) {
+function insertDirective(backend: TestBackend, { vehicleId }: Fleet) {
   return backend.runSql(
     `with directive as (
        insert into fuel_directives (vehicle_id, valid_from, valid_to)
@@ -33,12 +34,18 @@ function listRefuels(backend: TestBackend, { vehicleId }: Fleet) {
   );
 }
 
+async function openEmptyDirective(phone: Phone) {
+  await phone.signIn();
+  await phone.pressControl('Fuel');
+  await expect(phone.getText('No fuel directive')).toBeVisible();
+}
+
 test('acceptance check 5: a refuel at an unlisted station warns and is flagged', async ({
   backend,
   fleet,
   phone,
 }) => {
-  await dispatchDirective(backend, fleet);
+  await insertDirective(backend, fleet);
   await phone.signIn();
   await phone.pressControl('Fuel');
   await expect(phone.getText('Autohof Oberpfalz')).toBeVisible();
@@ -72,18 +79,19 @@ test('acceptance check 6: a lower odometer reading blocks the save', async ({
   expect(await listRefuels(backend, fleet)).toHaveLength(1);
 });
 
-test('a new directive appears and is announced', async ({
-  backend,
-  fleet,
-  phone,
-}) => {
-  await phone.signIn();
-  await phone.pressControl('Fuel');
-  await expect(phone.getText('No fuel directive')).toBeVisible();
+test('a new directive appears', async ({ backend, fleet, phone }) => {
+  await openEmptyDirective(phone);
 
-  await dispatchDirective(backend, fleet);
+  await insertDirective(backend, fleet);
 
   await expect(phone.getText('Autohof Oberpfalz')).toBeVisible();
+});
+
+test('a new directive is announced', async ({ backend, fleet, phone }) => {
+  await openEmptyDirective(phone);
+
+  await insertDirective(backend, fleet);
+
   await expect
     .poll(() => phone.deviceLog)
     .toContainEqual(expect.stringMatching(/^Spoke: New fuel directive/));

@@ -1,3 +1,4 @@
+import { seedRoutes } from '../../dev/seed/seedRoutes';
 import { seedSampleData } from '../../dev/seed/seedSampleData';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot, saveScreenshotInAllSizes } from './saveScreenshot';
@@ -39,4 +40,28 @@ test('outbox', async ({ backend, fleet, page, phone }) => {
   await phone.restartApp();
   await phone.pressControl(/need your attention/);
   await saveScreenshot(phone, 'outbox/failed-and-rejected');
+});
+
+test('a rejection while a sheet is open, by day', async ({
+  backend,
+  fleet,
+  phone,
+}) => {
+  await seedRoutes(backend.database, fleet);
+  await phone.signIn();
+  await phone.setSwitch('airplaneMode', true);
+  await phone.pressControl('Arrived');
+  await phone.pressControl('Settings');
+  await phone.pressControl(/^Appearance/);
+  await phone.pressControl(/^Day/, 'radio');
+  await phone.pressControl('Sign out');
+  await backend.runSql('delete from routes where vehicle_id = $1', [
+    fleet.vehicleId,
+  ]);
+  await phone.setSwitch('airplaneMode', false);
+  await phone.getText(/^Not accepted/).waitFor();
+  await saveScreenshot(phone, 'outbox/toast-above-sheet-day');
+  await phone.pressControl('Go back');
+  await phone.pressControl(/needs your attention/);
+  await saveScreenshot(phone, 'outbox/rejected-day');
 });

@@ -16,7 +16,7 @@ export interface StationVisit {
   position: Position | null;
 }
 
-export interface DirectiveViolation {
+interface DirectiveViolation {
   reason: 'forbiddenStation' | 'nearForbiddenStation' | 'unlistedStation';
   /** The station that `reason` refers to. */
   stationName: string;
@@ -57,7 +57,7 @@ export function findUpcomingDirective(
  * Returns the item with the visit's name. Of several, as in a chain, an allowed
  * one wins: the nearest, or without a position the one with the highest limit.
  */
-export function findListedStation({
+function findListedStation({
   directive,
   stationName,
   position,

@@ -8,7 +8,7 @@ const FUTURE_TOLERANCE_MS = 10 * MINUTE_MS;
 
 export type RefuelReading = Pick<FuelRecord, 'id' | 'at' | 'odometer'>;
 
-export interface OdometerConflict {
+interface OdometerConflict {
   errorCode: 'odometer_too_low' | 'odometer_too_high';
   /** The adjacent reading that sets the bound. */
   bound: RefuelReading;

@@ -9,17 +9,10 @@ import {
   type StopDocument,
   type StopLink,
   type StopScan,
+  type StopTarget,
 } from './schemas';
 
 export type ProofKind = Exclude<StopTask['kind'], 'check'>;
-
-/** Everything that proof needs to name its stop, so that collecting it survives the stop's removal. */
-export interface StopTarget {
-  stopId: string;
-  routeId: string;
-  stopName: string;
-  taskId?: string;
-}
 
 /** Fixes the task beforehand, so that a run of scans or pages ticks only one. */
 export function buildStopTarget(

@@ -73,7 +73,16 @@ export const signatureSchema = z.object({
 });
 export type Signature = z.infer<typeof signatureSchema>;
 
-export const proofTargetSchema = z.object({
+/** Everything that proof needs to name its stop, so that collecting it survives the stop's removal. */
+export const stopTargetSchema = z.object({
+  stopId: z.string(),
+  routeId: z.string(),
+  stopName: z.string(),
+  taskId: z.string().optional(),
+});
+export type StopTarget = z.infer<typeof stopTargetSchema>;
+
+const proofTargetSchema = z.object({
   stopId: idSchema.nullish(),
   routeId: idSchema.nullish(),
   // Dispatch sets the name, and its length must never get proof refused.

@@ -36,7 +36,7 @@ export interface DownloadRequest {
   onProgress: (receivedBytes: number) => void;
 }
 
-export interface DownloadResponse {
+interface DownloadResponse {
   status: number;
   headers: Pick<Headers, 'get'>;
 }

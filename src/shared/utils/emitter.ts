@@ -3,7 +3,7 @@ export type Subscribe<Event> = (
   listener: (event: Event) => void,
 ) => Unsubscribe;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emit: (event: Event) => void;
   subscribe: Subscribe<Event>;
 }

@@ -1,16 +1,9 @@
-import { DOCUMENT_TYPES } from '@kilopost/domain';
+import { DOCUMENT_TYPES, stopTargetSchema } from '@kilopost/domain';
 import { z } from 'zod';
 
 export const documentDraftSchema = z.object({
   driverId: z.string(),
-  target: z
-    .object({
-      stopId: z.string(),
-      routeId: z.string(),
-      stopName: z.string(),
-      taskId: z.string().optional(),
-    })
-    .optional(),
+  target: stopTargetSchema.optional(),
   type: z.enum(DOCUMENT_TYPES),
   /** The pages that are not in the outbox. */
   pages: z.array(

@@ -68,7 +68,7 @@ export function PhotoField({
           />
           {value && (
             <IconButton
-              icon="trash-can-outline"
+              icon="delete-outline"
               label={t('camera.removePhoto')}
               onPress={() => onChange(null)}
             />

@@ -25,11 +25,16 @@ export function DraftBanners(): ReactElement {
           tone="warning"
           icon="file-document-edit-outline"
           title={t('documents.draft.title')}
-          text={joinParts([
-            t(`documents.types.${type}`),
-            t('proof.counts.document', { count: pages.length }),
-            target?.stopName,
-          ])}
+          text={joinParts(
+            [
+              joinParts([
+                t(`documents.types.${type}`),
+                t('proof.counts.document', { count: pages.length }),
+              ]),
+              target?.stopName,
+            ],
+            '\n',
+          )}
           action={{
             label: t('documents.draft.open'),
             onPress: () => navigation.navigate('CaptureDocument', target),

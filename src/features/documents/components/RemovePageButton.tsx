@@ -26,7 +26,7 @@ export function RemovePageButton({
   return (
     <>
       <IconButton
-        icon="trash-can-outline"
+        icon="delete-outline"
         tone="danger"
         label={t('documents.removePage')}
         isDisabled={isDisabled}
@@ -34,7 +34,7 @@ export function RemovePageButton({
       />
       {isConfirming && (
         <ConfirmSheet
-          icon="trash-can-outline"
+          icon="delete-outline"
           tone="danger"
           title={t('documents.removal.title', { pageNumber })}
           text={t('documents.removal.text')}

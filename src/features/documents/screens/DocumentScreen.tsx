@@ -16,13 +16,14 @@ import { DeliveryChip } from '../../outbox/components/DeliveryChip';
 import { DeliveryProblemBanner } from '../../outbox/components/DeliveryProblemBanner';
 import { useOutboxItem } from '../../outbox/hooks/useOutboxItem';
 import { DocumentPicture } from '../components/DocumentPicture';
+import { RecaptureButton } from '../components/RecaptureButton';
 import { useDocumentSource } from '../hooks/useDocumentSource';
 
 export function DocumentScreen({
   route: { params },
 }: ScreenProps<'Document'>): ReactElement {
   const { t } = useTranslation();
-  const { proof, sync } = useStores();
+  const { proof } = useStores();
   const formatter = useFormatter();
   const formatFileSize = useFileSizeFormatter();
   const now = useNow();
@@ -52,11 +53,15 @@ export function DocumentScreen({
         />
       }
       footer={
-        <SystemViewerButton
-          uri={location.uri}
-          fileName={fileName}
-          mime={mime}
-        />
+        item && isMissing ? (
+          <RecaptureButton item={item} />
+        ) : (
+          <SystemViewerButton
+            uri={location.uri}
+            fileName={fileName}
+            mime={mime}
+          />
+        )
       }
     >
       {item && !isMissing && <DeliveryProblemBanner item={item} />}

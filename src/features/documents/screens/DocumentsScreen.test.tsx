@@ -7,6 +7,7 @@ import {
   renderApp,
   runAndSettle,
 } from '../../../../test/support/renderApp';
+import { renderStop } from '../../../../test/support/renderStop';
 import { buildErrorResponse } from '../../../../test/support/testSetup';
 
 const PHOTO_SOURCE = { uri: toFakeUri('photo 1') };
@@ -32,6 +33,7 @@ it('says what to do when there are none', async () => {
 it.each([
   ['Sent', () => {}],
   ['Queued', network => network.setConnected(false)],
+  ['Retrying', network => network.failRequests('POST /files')],
   ['Sending', network => network.stallRequests('POST /files')],
   [
     'Not accepted',
@@ -107,4 +109,18 @@ it('says when the file of a queued photo has gone', async () => {
   await pressControl(/^Delivery note/);
 
   expect(screen.getByText('Capture it again')).toBeOnTheScreen();
+});
+
+it('captures a lost page again for its stop', async () => {
+  const { device, getSentStop, setConnected } = await renderStop();
+  await setConnected(false);
+  await sendPhoto();
+  device.uploadStorage.files.clear();
+  await setConnected(true);
+  await pressControl(/needs your attention/);
+  await pressControl('View');
+
+  await sendPhoto();
+
+  expect(getSentStop().documents).toHaveLength(1);
 });

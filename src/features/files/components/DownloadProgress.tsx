@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import {
-  createThemedStyles,
-  RADIUS,
-  SIZE,
-  SPACING,
-} from '../../../shared/theme';
+import { SIZE, SPACING } from '../../../shared/theme';
 
 export function DownloadProgress({
   fraction,
 }: {
   fraction: number;
 }): ReactElement {
-  const styles = useStyles();
   const formatter = useFormatter();
   // An error page can be larger than the file.
   const shownFraction = Math.min(fraction, 1);
@@ -23,19 +18,11 @@ export function DownloadProgress({
       <AppText variant="chip" color="accent" isCentered isTabular>
         {formatter.formatNumber(shownFraction, { style: 'percent' })}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${100 * shownFraction}%` }]} />
-      </View>
+      <ProgressBar fraction={shownFraction} tone="accent" />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   progress: { minWidth: SIZE.touchTarget, gap: SPACING.xs },
-  track: {
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
-  bar: { height: SPACING.xs, backgroundColor: colors.accent },
-}));
+});

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Pill } from '../../../shared/components/Pill';
-import { SPACING } from '../../../shared/theme';
+import { PillStrip } from '../../../shared/components/PillStrip';
 import type { StationSuggestion } from '../listStationSuggestions';
 import { RULE_APPEARANCES } from './StationRow';
 
@@ -18,13 +17,7 @@ export function StationPills({
   onSelect,
 }: StationPillsProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.pills}
-    >
+    <PillStrip>
       {suggestions.slice(0, MAX_PILL_COUNT).map(({ name, item }) => (
         <Pill
           key={name}
@@ -41,11 +34,6 @@ export function StationPills({
           onPress={() => onSelect(name)}
         />
       ))}
-    </ScrollView>
+    </PillStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  pills: { gap: SPACING.sm },
-});

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Pill } from '../../../shared/components/Pill';
+import { PillStrip } from '../../../shared/components/PillStrip';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SPACING } from '../../../shared/theme';
 import { useProfile } from '../../../store/hooks/useProfile';
@@ -36,15 +37,9 @@ export function QuickReplies({
   ));
 
   return isHorizontal ? (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {pills}
-    </ScrollView>
+    <View style={styles.row}>
+      <PillStrip>{pills}</PillStrip>
+    </View>
   ) : (
     <>
       <SectionLabel text={t('messages.templates.title')} />
@@ -59,14 +54,7 @@ export function QuickReplies({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin lets the pills scroll to the edges of the screen.
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  rowContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
+  row: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   wrappedContent: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Disc } from '../../../shared/components/Disc';
 import { Row } from '../../../shared/components/Row';
 import type { OutboxItem } from '../../../sync/outbox/outboxItem';
@@ -7,7 +6,6 @@ import { useItemSummary } from '../hooks/useItemSummary';
 import { DeliveryChip } from './DeliveryChip';
 
 export function QueuedItemRow({ item }: { item: OutboxItem }): ReactElement {
-  const { t } = useTranslation();
   const { icon, title, detail, openTarget } = useItemSummary(item);
 
   return (
@@ -15,7 +13,8 @@ export function QueuedItemRow({ item }: { item: OutboxItem }): ReactElement {
       leading={<Disc icon={icon} />}
       title={title}
       detail={detail}
-      trailing={<DeliveryChip recordId={item.id} />}
+      trailing={null}
+      chip={<DeliveryChip recordId={item.id} />}
       onPress={openTarget}
       maxLineCount={2}
     />

@@ -4,7 +4,7 @@ import { useCollectionView } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import type { Collection } from '../../../sync/collections/Collection';
 
-export interface RecordHistory<Item> {
+interface RecordHistory<Item> {
   /** The recent records, then the older ones that were loaded. */
   records: Item[];
   status: HistoryStatus;

@@ -27,6 +27,7 @@ export function RecentScans(): ReactElement {
       ) : (
         <ScanList
           scans={history.records}
+          hasStopNames
           emptyText={t('scans.noRecentScans')}
           header={
             <>

@@ -15,6 +15,8 @@ import { describeSymbology } from '../describeSymbology';
 interface ScanListProps {
   scans: (StopScan & { stopName?: string | null })[];
   emptyText: string;
+  /** Names each scan's stop instead of its symbology. */
+  hasStopNames?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -22,6 +24,7 @@ interface ScanListProps {
 export function ScanList({
   scans,
   emptyText,
+  hasStopNames,
   header,
   footer = <ListGap />,
 }: ScanListProps): ReactElement {
@@ -38,7 +41,8 @@ export function ScanList({
             title={toVisibleScanValue(item.value)}
             detail={joinParts([
               formatter.formatShortTime(item.scannedAt, now),
-              item.stopName ?? describeSymbology(item.symbology, t),
+              (hasStopNames && item.stopName) ||
+                describeSymbology(item.symbology, t),
             ])}
             chip={<DeliveryChip recordId={item.id} />}
             maxLineCount={2}
