@@ -29,8 +29,9 @@ export interface RunningServer {
 
 export async function startServer(
   configuration: Configuration,
+  idleTimeoutMs = IDLE_CONNECTION_TIMEOUT_MS,
 ): Promise<RunningServer> {
-  const app = createApp(configuration);
+  const app = createApp(configuration, idleTimeoutMs);
   const database = createBackendDatabase({
     databaseUrl: configuration.DATABASE_URL,
     onConnectionError: error =>
@@ -58,7 +59,10 @@ export async function startServer(
   return { url, close: () => app.close() };
 }
 
-function createApp({ LOG_LEVEL, TRUST_PROXY }: Configuration): FastifyInstance {
+function createApp(
+  { LOG_LEVEL, TRUST_PROXY }: Configuration,
+  idleTimeoutMs: number,
+): FastifyInstance {
   const app = fastify({
     logger: { level: LOG_LEVEL },
     logController: new LogController({
@@ -66,7 +70,7 @@ function createApp({ LOG_LEVEL, TRUST_PROXY }: Configuration): FastifyInstance {
     }),
     trustProxy: TRUST_PROXY,
     bodyLimit: MAX_JSON_BODY_BYTES,
-    connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    connectionTimeout: idleTimeoutMs,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Leaves an overlong path parameter to its schema, whose error names it.
     routerOptions: { maxParamLength: maxHeaderSize },

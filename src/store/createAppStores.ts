@@ -16,6 +16,7 @@ import {
 import { createPositionStore, type PositionStore } from './positionStore';
 import { PrinterConnection } from './printing/PrinterConnection';
 import { PrintJobs } from './printing/PrintJobs';
+import { DocumentDraftStore } from './proof/DocumentDraftStore';
 import { createProofStore, type ProofStore } from './proof/proofStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -38,6 +39,7 @@ export interface AppStores {
   announcer: Announcer;
   auth: AuthStore;
   crew: CrewStore;
+  documentDrafts: DocumentDraftStore;
   driverStatus: DriverStatusStore;
   files: FilesStore;
   fuel: FuelStore;
@@ -60,6 +62,7 @@ export function createAppStores(services: Services): AppStores {
   const position = createPositionStore(sync);
   const routes = createRoutesStore(sync, position);
   const files = createFilesStore(sync, routes.collection);
+  const proof = createProofStore(sync, routes.collection, files);
   const workingTime = createWorkingTimeStore(sync, position);
   const units = createUnitsStore(sync);
   const printerConnection = new PrinterConnection(sync);
@@ -71,12 +74,13 @@ export function createAppStores(services: Services): AppStores {
     announcer: createAnnouncer(sync, i18n),
     auth: createAuthStore(sync),
     crew,
+    documentDrafts: new DocumentDraftStore(sync, files, proof),
     driverStatus: createDriverStatusStore(sync, workingTime, crew),
     files,
     fuel: createFuelStore(sync),
     messages: createMessagesStore(sync),
     position,
-    proof: createProofStore(sync, routes.collection, files),
+    proof,
     printerConnection,
     printJobs: new PrintJobs(sync, printerConnection),
     routes,

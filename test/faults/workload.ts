@@ -157,15 +157,21 @@ const saveSignature: DriverAction = async stores => {
 };
 
 const saveDocument: DriverAction = async (stores, index) => {
-  const id = await stores.proof.saveDocumentPage(
-    buildTemporaryFile(`Photo ${index}`),
-    {
-      ...getProofTarget(stores, 'document'),
-      type: 'delivery_note',
-      pageNumber: 1,
-      pageCount: 1,
-      createdAt: stores.sync.clock.getNow(),
-    },
+  const { driverId, createdAt } = stores.sync.getWriteOrigin();
+  const target = getProofTarget(stores, 'document');
+  const photo = buildTemporaryFile(`Photo ${index}`);
+  const id = await stores.files.storeFile(photo, file =>
+    stores.proof.saveDocumentPage(
+      { ...file, sizeBytes: photo.sizeBytes },
+      {
+        ...target,
+        type: 'delivery_note',
+        pageNumber: 1,
+        pageCount: 1,
+        driverId,
+        createdAt,
+      },
+    ),
   );
   return { marker: `documents:${id}`, orderingGroup: id };
 };

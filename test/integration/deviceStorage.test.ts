@@ -15,16 +15,13 @@ const PHOTO_SIZE_BYTES = 4 * MEGABYTE;
 const ITEM_COUNT = 5_000;
 const ANDROID_ROW_LIMIT_BYTES = 2 * MEGABYTE;
 
-async function queuePhotos({ proof, sync }) {
+async function queuePhotos({ documentDrafts, sync }) {
   const photo = buildTemporaryFile('x'.repeat(PHOTO_SIZE_BYTES));
-  for (let pageNumber = 1; pageNumber <= PHOTO_COUNT; pageNumber += 1) {
-    await proof.saveDocumentPage(photo, {
-      type: 'other',
-      pageNumber,
-      pageCount: PHOTO_COUNT,
-      createdAt: sync.clock.getNow(),
-    });
+  const key = { driverId: sync.sessions.getActiveDriverId() };
+  for (let index = 0; index < PHOTO_COUNT; index += 1) {
+    await documentDrafts.savePage(key, index, photo);
   }
+  await documentDrafts.sendDraft(key);
 }
 
 describe('a busy vehicle with thirty 4 MB photos and 5,000 items queued, after an offline restart', () => {

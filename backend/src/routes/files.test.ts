@@ -9,6 +9,8 @@ import { createApiClient, logInDriver } from '../../../test/support/apiClient';
 import { createFileClient } from '../../../test/support/fileClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
 import { createApiKey } from '../admin/accounts';
+import { readConfiguration } from '../configuration';
+import { startServer } from '../server';
 
 const PART_HEAD =
   '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
@@ -34,8 +36,8 @@ async function waitForIncomingFileCount(expectedCount) {
 }
 
 /** Starts an upload whose body the test writes by hand. */
-function openUpload(headers = {}) {
-  const request = http.request(`${backend.url}/files`, {
+function openUpload(headers = {}, backendUrl = backend.url) {
+  const request = http.request(`${backendUrl}/files`, {
     method: 'POST',
     agent: false,
     headers: {
@@ -112,6 +114,23 @@ describe('POST /files', () => {
     request.destroy();
 
     await waitForIncomingFileCount(0);
+    expect(await readdir(getStoragePath())).not.toContain(
+      backend.fleet.companyId,
+    );
+  });
+
+  it('leaves no partial file after the idle timeout', async () => {
+    const idleTimeoutMs = 3_000;
+    const server = await startServer(
+      readConfiguration(backend.environment),
+      idleTimeoutMs,
+    );
+
+    openUpload({}, server.url).write(Buffer.alloc(100_000));
+    await waitForIncomingFileCount(1);
+
+    await waitForIncomingFileCount(0);
+    await server.close();
     expect(await readdir(getStoragePath())).not.toContain(
       backend.fleet.companyId,
     );

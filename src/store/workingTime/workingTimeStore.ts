@@ -43,7 +43,7 @@ export interface WorkingTimeStore {
   /** Returns the day of the sheet that `item` sends to dispatch, if it sends one. */
   findSentDay: (item: OutboxItem) => string | undefined;
   /** Extends `tripSheets` by one page, until the app restarts. */
-  fetchEarlierSheets: () => Promise<'partial' | 'complete' | 'failed'>;
+  fetchEarlierSheets: () => Promise<'idle' | 'complete' | 'failed'>;
 }
 
 export function createWorkingTimeStore(
@@ -117,7 +117,7 @@ export function createWorkingTimeStore(
       if (hasError || !sync.services.connectivity.isConnected()) {
         return 'failed';
       }
-      return data.length < sheetLimit ? 'complete' : 'partial';
+      return data.length < sheetLimit ? 'complete' : 'idle';
     },
   };
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kilopost/domain';
 import { startNotesSync } from '../../../test/support/startNotesSync';
 
 let context;
@@ -44,6 +45,21 @@ it('rejects an item whose file is missing', async () => {
     { status: 'rejected', errorCode: 'file_missing' },
   ]);
 });
+
+it.each([
+  [9, 0],
+  [10, 1],
+])(
+  'counts an upload that stalls for %i minutes as %i attempts',
+  async (durationMin, attemptCount) => {
+    context.network.stallRequests('POST /files');
+    await addPhoto('a.jpg');
+
+    await jest.advanceTimersByTimeAsync(durationMin * MINUTE_MS);
+
+    expect(context.sync.outbox.getItems()).toMatchObject([{ attemptCount }]);
+  },
+);
 
 describe('with 30 stalled uploads', () => {
   beforeEach(async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage, Logger } from '../../shared/services/device';
+import { createSerialRunner } from '../../shared/utils/createSerialRunner';
 
 const FORMAT_VERSION = 1;
 
@@ -13,7 +14,7 @@ const envelopeSchema = z.object({
  * at a time in call order, so a removal is never overtaken by an earlier write.
  */
 export class DeviceStorage {
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runInOrder = createSerialRunner();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -63,14 +64,6 @@ export class DeviceStorage {
       const keys = await this.storage.getAllKeys();
       await this.storage.removeMany(keys.filter(isMatch));
     });
-  }
-
-  private runInOrder<Result>(
-    runOperation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = this.lastOperation.then(runOperation, runOperation);
-    this.lastOperation = result;
-    return result;
   }
 
   /** Skips unreadable values, and leaves them stored. */

@@ -11,6 +11,7 @@ import { joinParts } from '../../../shared/utils/joinParts';
 import { useActiveDriver, useProfile } from '../../../store/hooks/useProfile';
 import { CrewButton } from '../../auth/components/CrewButton';
 import { CrewExpiryBanner } from '../../auth/components/CrewExpiryBanner';
+import { DraftBanners } from '../../documents/components/DraftBanners';
 import { PrinterButton } from '../../printing/components/PrinterButton';
 import { CurrentRouteSection } from '../../routes/components/CurrentRouteSection';
 import { TemperatureAlarmBanners } from '../../units/components/TemperatureAlarmBanners';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactElement {
     >
       <TemperatureAlarmBanners />
       <CrewExpiryBanner />
+      <DraftBanners />
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.narrowColumn}>

@@ -8,7 +8,7 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useNow } from '../../../store/hooks/useNow';
 import { DocumentRow } from '../../documents/components/DocumentRow';
 import { Thumbnail } from '../../files/components/Thumbnail';
-import { UploadStateChip } from '../../proof/components/UploadStateChip';
+import { DeliveryChip } from '../../outbox/components/DeliveryChip';
 import { SignatureCard } from '../../signatures/components/SignatureCard';
 import { useProofNavigation } from '../hooks/useProofNavigation';
 
@@ -35,7 +35,7 @@ export function StopProofList({ stop }: { stop: Stop }): ReactElement | null {
               title={t('proof.counts.scan', { count: scans.length })}
               detail={toVisibleScanValue(lastScan.value)}
               // Scans are sent in order, so the last one stands for all.
-              trailing={<UploadStateChip recordId={lastScan.id} />}
+              trailing={<DeliveryChip recordId={lastScan.id} />}
               maxLineCount={1}
               onPress={() => collectProof('scan')}
             />

@@ -15,7 +15,7 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { STATE_TONES } from '../../../shared/theme/workingStates';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { ActivityChart } from '../../workingState/components/ActivityChart';
-import { StateTotalsRow } from '../../workingState/components/FigureRow';
+import { StateTotalsRow } from '../../workingState/components/StateTotalsRow';
 import {
   formatSpanDuration,
   formatSpanTimes,

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
 import { Card } from '../../../shared/components/Card';
+import { FigureRow } from '../../../shared/components/FigureRow';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { FigureRow } from '../../workingState/components/FigureRow';
 
 export function AcceptedSheetFacts({
   sheet,

@@ -24,7 +24,7 @@ import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { ActivityChart } from '../../workingState/components/ActivityChart';
-import { StateTotalsRow } from '../../workingState/components/FigureRow';
+import { StateTotalsRow } from '../../workingState/components/StateTotalsRow';
 import { useOdometerForm } from '../hooks/useOdometerForm';
 import { useSheetStatus } from '../hooks/useSheetStatus';
 import { AcceptedSheetFacts } from './AcceptedSheetFacts';

@@ -16,11 +16,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { TouchableCard } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
+import { FigureRow } from '../../../shared/components/FigureRow';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { SPACING } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { DayStrip } from '../../workingState/components/DayStrip';
-import { FigureRow } from '../../workingState/components/FigureRow';
 import { useSheetStatus } from '../hooks/useSheetStatus';
 
 const LISTED_STATES = ['driving', 'other_work', 'rest'] as const;

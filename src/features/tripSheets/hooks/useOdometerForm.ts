@@ -8,7 +8,7 @@ import {
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { translateNumberError } from '../../../i18n/translateNumberError';
+import { createNumberSchema } from '../../../i18n/createNumberSchema';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 
 type Readings = Pick<TripSheet, 'odoStart' | 'odoEnd'>;
@@ -28,23 +28,9 @@ export function useOdometerForm(readings: Readings): OdometerForm {
     return odometer === null ? '' : formatter.formatNumber(odometer);
   }
 
-  const readingSchema = z
-    .string()
-    .trim()
-    .transform((text, context) => {
-      if (text === '') {
-        return null;
-      }
-      const result = parseOdometer(text);
-      if ('errorCode' in result) {
-        context.addIssue({
-          code: 'custom',
-          message: translateNumberError(t, result.errorCode, text),
-        });
-        return z.NEVER;
-      }
-      return result.value;
-    });
+  const readingSchema = createNumberSchema<number | null>(t, text =>
+    text.trim() === '' ? { value: null } : parseOdometer(text),
+  );
   const schema = z
     .object({ odoStart: readingSchema, odoEnd: readingSchema })
     .superRefine((values, context) => {

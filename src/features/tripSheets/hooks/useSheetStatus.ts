@@ -15,7 +15,7 @@ const APPEARANCES = {
   draft: { tone: 'textSecondary' },
   restDay: { tone: 'textSecondary', icon: 'bed' },
   notSent: { tone: 'warning' },
-  queued: { tone: 'warning', icon: 'clock-outline' },
+  queued: { tone: 'textSecondary', icon: 'clock-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
   rejected: { tone: 'danger', icon: 'close-circle-outline' },
   sent: { tone: 'accent', icon: 'check' },

@@ -92,7 +92,7 @@ it('shows a sheet sent offline as waiting', async () => {
   const { setConnected } = await openToday();
   await setConnected(false);
   await pressControl('Send to dispatch');
-  expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  expect(screen.getByText('Queued')).toBeOnTheScreen();
 });
 
 it('returns a sent sheet to draft after an offline manual record', async () => {

@@ -59,6 +59,6 @@ it('loads earlier days on request', async () => {
     buildTripSheet(shiftDay('2027-01-07', -index)),
   );
   const { getStores } = await openTripSheets({ tripSheets });
-  await pressControl('Show earlier days');
+  await pressControl('Show older');
   expect(getStores().workingTime.tripSheets.getView().data).toHaveLength(40);
 });

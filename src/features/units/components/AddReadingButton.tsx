@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { translateNumberError } from '../../../i18n/translateNumberError';
+import { createNumberSchema } from '../../../i18n/createNumberSchema';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { FormTextField } from '../../../shared/components/FormTextField';
@@ -24,28 +24,18 @@ export function AddReadingButton({ unit }: { unit: Unit }): ReactElement {
   const { isSaving, runSave } = useSave();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function parseCelsius(text: string, context: z.RefinementCtx): number {
-    const result = parseDecimal(text);
-    if ('errorCode' in result) {
-      context.addIssue(translateNumberError(t, result.errorCode, text));
-      return z.NEVER;
-    }
-    const celsius = Number(result.value);
-    if (!manualCelsiusSchema.safeParse(celsius).success) {
-      context.addIssue(
-        t('temperatures.add.outOfRange', {
-          minimum: MIN_PLAUSIBLE_CELSIUS,
-          maximum: MAX_PLAUSIBLE_CELSIUS,
-        }),
-      );
-    }
-    return celsius;
-  }
+  const celsiusSchema = createNumberSchema(t, parseDecimal)
+    .transform(Number)
+    .refine(
+      celsius => manualCelsiusSchema.safeParse(celsius).success,
+      t('temperatures.add.outOfRange', {
+        minimum: MIN_PLAUSIBLE_CELSIUS,
+        maximum: MAX_PLAUSIBLE_CELSIUS,
+      }),
+    );
 
   const form = useForm({
-    resolver: zodResolver(
-      z.object({ celsius: z.string().transform(parseCelsius) }),
-    ),
+    resolver: zodResolver(z.object({ celsius: celsiusSchema })),
     defaultValues: { celsius: '' },
   });
 

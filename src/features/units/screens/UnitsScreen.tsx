@@ -8,6 +8,7 @@ import {
   LoadPlaceholder,
   StaleDataBanner,
 } from '../../../shared/components/LoadState';
+import { NoVehicleNotice } from '../../../shared/components/NoVehicleNotice';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import type { Barcode } from '../../../shared/services/camera';
@@ -35,12 +36,7 @@ export function UnitsScreen(): ReactElement {
   if (vehicle === null) {
     return (
       <Screen title={t('units.title')}>
-        <EmptyState
-          icon="truck-alert-outline"
-          tone="warning"
-          title={t('home.noVehicle.title')}
-          text={t('units.noVehicleText')}
-        />
+        <NoVehicleNotice text={t('units.noVehicleText')} />
       </Screen>
     );
   }

@@ -16,6 +16,12 @@ export const common = {
     errorText: 'Dispečink teď není dostupný.',
     errorBanner: 'Dispečink není dostupný. Údaje nemusí být aktuální.',
   },
+  history: {
+    load: 'Zobrazit starší',
+    offline: 'Starší záznamy se načtou, až budete mít signál.',
+    failed: 'Starší záznamy se nepodařilo načíst.',
+    complete: 'Nic staršího tu není.',
+  },
   discard: {
     title: 'Odejít bez uložení?',
     text: 'Zadané údaje se ztratí.',

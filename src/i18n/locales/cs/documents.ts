@@ -21,6 +21,15 @@ export const documents = {
     order: 'Objednávka',
     other: 'Jiný',
   },
+  removal: {
+    title: 'Odebrat stranu {{pageNumber}}?',
+    text: 'Nebyla odeslána a nepůjde obnovit.',
+    confirm: 'Odebrat',
+  },
+  draft: {
+    title: 'Neodeslaný doklad',
+    open: 'Pokračovat',
+  },
   empty: {
     title: 'Žádné nedávné doklady',
     text: 'Vyfoťte dodací list nebo fakturu a fotka půjde rovnou na dispečink.',

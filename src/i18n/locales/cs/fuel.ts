@@ -13,10 +13,8 @@ export const fuel = {
     dateWithYear: 'D. M. YYYY',
     spokenDate: 'D. MMMM',
   },
-  noVehicle: {
-    title: 'Nemáte přidělené vozidlo',
-    text: 'Tankování můžete zapisovat, jakmile vám dispečink přidělí vozidlo.',
-  },
+  noVehicle:
+    'Tankování můžete zapisovat, jakmile vám dispečink přidělí vozidlo.',
   directive: {
     tab: 'Pokyn',
     validity: 'Pokyn platí {{period}}',
@@ -56,10 +54,6 @@ export const fuel = {
     cost: 'Cena v {{currency}}',
     full: 'Plná',
     incompleteMonth: 'Součty se zobrazí po načtení celého měsíce.',
-    showOlder: 'Zobrazit starší měsíce',
-    olderOffline: 'Starší měsíce se načtou, až budete mít signál.',
-    olderFailed: 'Starší měsíce se nepodařilo načíst.',
-    noOlder: 'Žádná starší tankování',
     empty: {
       title: 'Zatím žádné tankování',
       text: 'Zapisujte každé tankování a uvidíte litry, cenu a spotřebu za každý měsíc.',
@@ -69,12 +63,6 @@ export const fuel = {
     title: 'Tankování',
     summary: 'Tankování, {{litres, number}} L',
     correctionSummary: 'Opravené tankování, {{litres, number}} L',
-    statuses: {
-      sent: 'Odesláno na dispečink',
-      queued: 'Čeká na odeslání',
-      failed: 'Neodesláno',
-      rejected: 'Nepřijato',
-    },
     partialTank: 'Ne do plné',
     noReceipt: 'Bez fotky účtenky',
     receiptOffline: 'Účtenka se načte, až budete mít signál.',

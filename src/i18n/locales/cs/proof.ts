@@ -1,8 +1,6 @@
 export const proof = {
   addToStop: 'Přidat k zastávce',
   collected: 'Pořízená potvrzení',
-  showOlder: 'Zobrazit starší',
-  nothingOlder: 'Nic staršího tu není.',
   counts: {
     document_one: '{{count, number}} strana',
     document_few: '{{count, number}} strany',
@@ -16,12 +14,5 @@ export const proof = {
     signature_few: '{{count, number}} podpisy',
     signature_many: '{{count, number}} podpisu',
     signature_other: '{{count, number}} podpisů',
-  },
-  uploadStates: {
-    queued: 'Ve frontě',
-    uploading: 'Odesílá se',
-    sent: 'Odesláno',
-    failed: 'Neodesláno',
-    rejected: 'Odmítnuto',
   },
 };

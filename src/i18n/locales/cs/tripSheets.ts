@@ -36,11 +36,6 @@ export const tripSheets = {
     text: 'Stazka za každý den vzniká z vašich činností.',
     action: 'Nastavit činnost',
   },
-  earlier: {
-    action: 'Zobrazit starší dny',
-    complete: 'Žádné starší stazky nejsou.',
-    failed: 'Starší dny vyžadují spojení s dispečinkem.',
-  },
   odometer: {
     start: 'Počáteční km',
     end: 'Konečné km',

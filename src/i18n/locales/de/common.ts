@@ -18,6 +18,12 @@ export const common = {
     errorText: 'Die Dispo ist gerade nicht erreichbar.',
     errorBanner: 'Dispo nicht erreichbar. Die Daten können veraltet sein.',
   },
+  history: {
+    load: 'Ältere anzeigen',
+    offline: 'Ältere Einträge laden, sobald du wieder Netz hast.',
+    failed: 'Ältere Einträge ließen sich nicht laden.',
+    complete: 'Es gibt nichts Älteres.',
+  },
   discard: {
     title: 'Ohne Speichern verlassen?',
     text: 'Deine Eingaben hier gehen verloren.',

@@ -19,6 +19,15 @@ export const documents = {
     order: 'Auftrag',
     other: 'Sonstiges',
   },
+  removal: {
+    title: 'Seite {{pageNumber}} entfernen?',
+    text: 'Sie wurde nicht gesendet und lässt sich nicht wiederherstellen.',
+    confirm: 'Entfernen',
+  },
+  draft: {
+    title: 'Dokument nicht gesendet',
+    open: 'Fortsetzen',
+  },
   empty: {
     title: 'Keine aktuellen Dokumente',
     text: 'Fotografiere einen Lieferschein oder eine Rechnung. Das Foto geht direkt an die Dispo.',

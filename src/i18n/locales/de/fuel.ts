@@ -13,10 +13,8 @@ export const fuel = {
     dateWithYear: 'D. MMM YYYY',
     spokenDate: 'D. MMMM',
   },
-  noVehicle: {
-    title: 'Kein Fahrzeug zugeteilt',
-    text: 'Du kannst Tankungen erfassen, sobald dir die Dispo ein Fahrzeug zuteilt.',
-  },
+  noVehicle:
+    'Du kannst Tankungen erfassen, sobald dir die Dispo ein Fahrzeug zuteilt.',
   directive: {
     tab: 'Vorgabe',
     validity: 'Vorgabe gilt: {{period}}',
@@ -55,10 +53,6 @@ export const fuel = {
     cost: 'Kosten in {{currency}}',
     full: 'Voll',
     incompleteMonth: 'Die Summen erscheinen, sobald der Monat geladen ist.',
-    showOlder: 'Ältere Monate anzeigen',
-    olderOffline: 'Ältere Monate laden, sobald du wieder Netz hast.',
-    olderFailed: 'Ältere Monate ließen sich nicht laden.',
-    noOlder: 'Keine älteren Tankungen',
     empty: {
       title: 'Noch keine Tankungen',
       text: 'Erfasse jede Tankung, dann siehst du Liter, Kosten und Verbrauch pro Monat.',
@@ -68,12 +62,6 @@ export const fuel = {
     title: 'Tankung',
     summary: 'Tankung, {{litres, number}} L',
     correctionSummary: 'Korrigierte Tankung, {{litres, number}} L',
-    statuses: {
-      sent: 'An Dispo gesendet',
-      queued: 'Wartet auf Versand',
-      failed: 'Nicht gesendet',
-      rejected: 'Abgelehnt',
-    },
     partialTank: 'Nicht vollgetankt',
     noReceipt: 'Kein Foto vom Beleg',
     receiptOffline: 'Der Beleg lädt, sobald du wieder Netz hast.',

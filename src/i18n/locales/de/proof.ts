@@ -1,8 +1,6 @@
 export const proof = {
   addToStop: 'Zum Stopp hinzufügen',
   collected: 'Erfasste Nachweise',
-  showOlder: 'Ältere anzeigen',
-  nothingOlder: 'Es gibt nichts Älteres.',
   counts: {
     document_one: '{{count, number}} Seite',
     document_other: '{{count, number}} Seiten',
@@ -10,12 +8,5 @@ export const proof = {
     scan_other: '{{count, number}} Scans',
     signature_one: '{{count, number}} Unterschrift',
     signature_other: '{{count, number}} Unterschriften',
-  },
-  uploadStates: {
-    queued: 'Wartet',
-    uploading: 'Sendet',
-    sent: 'Gesendet',
-    failed: 'Nicht gesendet',
-    rejected: 'Abgelehnt',
   },
 };

@@ -37,11 +37,6 @@ export const tripSheets = {
     text: 'Jeder Tagesbericht entsteht aus deinen Statusangaben.',
     action: 'Status setzen',
   },
-  earlier: {
-    action: 'Frühere Tage anzeigen',
-    complete: 'Es gibt keine früheren Tagesberichte.',
-    failed: 'Für frühere Tage brauchst du Verbindung zur Dispo.',
-  },
   odometer: {
     start: 'km Beginn',
     end: 'km Ende',

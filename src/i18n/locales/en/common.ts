@@ -16,6 +16,12 @@ export const common = {
     errorText: 'Dispatch cannot be reached right now.',
     errorBanner: 'Cannot reach dispatch. This may be out of date.',
   },
+  history: {
+    load: 'Show older',
+    offline: 'Older entries load when you are back online.',
+    failed: 'Could not load older entries.',
+    complete: 'There is nothing older.',
+  },
   discard: {
     title: 'Leave without saving?',
     text: 'What you entered here will be lost.',

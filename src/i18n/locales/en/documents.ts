@@ -19,6 +19,15 @@ export const documents = {
     order: 'Order',
     other: 'Other',
   },
+  removal: {
+    title: 'Remove page {{pageNumber}}?',
+    text: 'It has not been sent and cannot be restored.',
+    confirm: 'Remove',
+  },
+  draft: {
+    title: 'Unsent document',
+    open: 'Continue',
+  },
   empty: {
     title: 'No recent documents',
     text: 'Photograph a delivery note or an invoice, and it goes straight to dispatch.',

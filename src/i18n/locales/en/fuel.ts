@@ -14,10 +14,8 @@ export const fuel = {
     dateWithYear: 'D MMM YYYY',
     spokenDate: 'D MMMM',
   },
-  noVehicle: {
-    title: 'No vehicle assigned',
-    text: 'You can record refuels as soon as dispatch assigns you a vehicle.',
-  },
+  noVehicle:
+    'You can record refuels as soon as dispatch assigns you a vehicle.',
   directive: {
     tab: 'Directive',
     validity: 'Directive valid {{period}}',
@@ -55,10 +53,6 @@ export const fuel = {
     cost: 'Cost in {{currency}}',
     full: 'Full',
     incompleteMonth: 'Totals appear once this month has loaded.',
-    showOlder: 'Show older months',
-    olderOffline: 'Older months load when you are back online.',
-    olderFailed: 'Could not load older months.',
-    noOlder: 'No older refuels',
     empty: {
       title: 'No refuels yet',
       text: 'Add each refuel to see litres, cost and consumption for every month.',
@@ -68,12 +62,6 @@ export const fuel = {
     title: 'Refuel',
     summary: 'Refuel, {{litres, number}} L',
     correctionSummary: 'Corrected refuel, {{litres, number}} L',
-    statuses: {
-      sent: 'Sent to dispatch',
-      queued: 'Waiting to send',
-      failed: 'Not sent',
-      rejected: 'Not accepted',
-    },
     partialTank: 'Not filled up',
     noReceipt: 'No receipt photo',
     receiptOffline: 'The receipt loads when you are back online.',

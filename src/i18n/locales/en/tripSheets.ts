@@ -19,9 +19,9 @@ export const tripSheets = {
     draft: 'Draft',
     restDay: 'Rest day',
     notSent: 'Not sent',
-    queued: 'Waiting to send',
+    queued: 'Queued',
     failed: 'Sending failed',
-    rejected: 'Refused',
+    rejected: 'Not accepted',
     sent: 'Sent',
     accepted: 'Accepted',
   },
@@ -35,11 +35,6 @@ export const tripSheets = {
     title: 'No trip sheets yet',
     text: 'Each day’s sheet is built from your working states.',
     action: 'Set working state',
-  },
-  earlier: {
-    action: 'Show earlier days',
-    complete: 'There are no earlier trip sheets.',
-    failed: 'Earlier days need a connection to dispatch.',
   },
   odometer: {
     start: 'Odometer start',

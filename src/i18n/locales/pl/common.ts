@@ -17,6 +17,12 @@ export const common = {
     errorText: 'Chwilowo brak łączności z dyspozytorem.',
     errorBanner: 'Brak łączności z dyspozytorem. Dane mogą być nieaktualne.',
   },
+  history: {
+    load: 'Pokaż starsze',
+    offline: 'Starsze wpisy wczytają się, gdy wróci zasięg.',
+    failed: 'Nie udało się wczytać starszych wpisów.',
+    complete: 'Nie ma nic starszego.',
+  },
   discard: {
     title: 'Wyjść bez zapisywania?',
     text: 'Wpisane tu dane przepadną.',

@@ -21,6 +21,15 @@ export const documents = {
     order: 'Zlecenie',
     other: 'Inny',
   },
+  removal: {
+    title: 'Usunąć stronę {{pageNumber}}?',
+    text: 'Nie została wysłana i nie da się jej przywrócić.',
+    confirm: 'Usuń',
+  },
+  draft: {
+    title: 'Niewysłany dokument',
+    open: 'Kontynuuj',
+  },
   empty: {
     title: 'Brak ostatnich dokumentów',
     text: 'Sfotografuj dowód dostawy lub fakturę, a zdjęcie trafi prosto do dyspozytora.',

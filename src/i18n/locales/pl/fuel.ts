@@ -13,10 +13,7 @@ export const fuel = {
     dateWithYear: 'D MMM YYYY',
     spokenDate: 'D MMMM',
   },
-  noVehicle: {
-    title: 'Brak pojazdu',
-    text: 'Tankowania zapiszesz, gdy dyspozytor przydzieli Ci pojazd.',
-  },
+  noVehicle: 'Tankowania zapiszesz, gdy dyspozytor przydzieli Ci pojazd.',
   directive: {
     tab: 'Wytyczne',
     validity: 'Wytyczne ważne {{period}}',
@@ -56,10 +53,6 @@ export const fuel = {
     cost: 'Koszt w {{currency}}',
     full: 'Pełny',
     incompleteMonth: 'Sumy pojawią się po wczytaniu całego miesiąca.',
-    showOlder: 'Pokaż starsze miesiące',
-    olderOffline: 'Starsze miesiące wczytają się, gdy wróci zasięg.',
-    olderFailed: 'Nie udało się wczytać starszych miesięcy.',
-    noOlder: 'Brak starszych tankowań',
     empty: {
       title: 'Nie ma jeszcze tankowań',
       text: 'Dodawaj każde tankowanie, a zobaczysz litry, koszt i spalanie w każdym miesiącu.',
@@ -69,12 +62,6 @@ export const fuel = {
     title: 'Tankowanie',
     summary: 'Tankowanie, {{litres, number}} L',
     correctionSummary: 'Poprawione tankowanie, {{litres, number}} L',
-    statuses: {
-      sent: 'Wysłano do dyspozytora',
-      queued: 'Czeka na wysłanie',
-      failed: 'Nie wysłano',
-      rejected: 'Nie przyjęto',
-    },
     partialTank: 'Nie do pełna',
     noReceipt: 'Brak zdjęcia paragonu',
     receiptOffline: 'Paragon wczyta się, gdy wróci zasięg.',

@@ -1,8 +1,6 @@
 export const proof = {
   addToStop: 'Dodaj do tego punktu',
   collected: 'Zebrane potwierdzenia',
-  showOlder: 'Pokaż starsze',
-  nothingOlder: 'Nie ma nic starszego.',
   counts: {
     document_one: '{{count, number}} strona',
     document_few: '{{count, number}} strony',
@@ -16,12 +14,5 @@ export const proof = {
     signature_few: '{{count, number}} podpisy',
     signature_many: '{{count, number}} podpisów',
     signature_other: '{{count, number}} podpisu',
-  },
-  uploadStates: {
-    queued: 'W kolejce',
-    uploading: 'Wysyłanie',
-    sent: 'Wysłano',
-    failed: 'Nie wysłano',
-    rejected: 'Odrzucono',
   },
 };

@@ -36,11 +36,6 @@ export const tripSheets = {
     text: 'Karta każdego dnia powstaje z Twoich aktywności.',
     action: 'Ustaw aktywność',
   },
-  earlier: {
-    action: 'Pokaż wcześniejsze dni',
-    complete: 'Nie ma wcześniejszych kart drogowych.',
-    failed: 'Wcześniejsze dni wymagają łączności z dyspozytorem.',
-  },
   odometer: {
     start: 'Km na starcie',
     end: 'Km na końcu',
