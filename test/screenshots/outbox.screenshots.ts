@@ -60,7 +60,7 @@ test('a rejection while a sheet is open, by day', async ({
   ]);
   await phone.setSwitch('airplaneMode', false);
   await phone.getText(/^Not accepted/).waitFor();
-  await saveScreenshot(phone, 'outbox/toast-above-sheet-day');
+  await saveScreenshotInAllSizes(phone, 'outbox/toast-above-sheet-day');
   await phone.pressControl('Go back');
   await phone.pressControl(/needs your attention/);
   await saveScreenshot(phone, 'outbox/rejected-day');
