@@ -51,12 +51,16 @@ create table vehicles (
   plate nonblank_text not null,
   current_driver_id uuid,
   co_driver_id uuid,
+  -- Orders crew changes that arrive late or twice.
+  crew_changed_at instant,
   unique (id, company_id),
-  constraint vehicles_plate_key unique (company_id, plate),
   constraint vehicles_distinct_crew check (current_driver_id <> co_driver_id),
   foreign key (current_driver_id, company_id) references drivers (id, company_id),
   foreign key (co_driver_id, company_id) references drivers (id, company_id)
 );
+create unique index vehicles_plate_key on vehicles (company_id, lower(plate));
+create index on vehicles (current_driver_id);
+create index on vehicles (co_driver_id);
 
 -- The crew history of `vehicles`, maintained by a trigger.
 create table vehicle_assignments (

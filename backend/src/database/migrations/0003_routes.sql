@@ -6,14 +6,16 @@ create table routes (
   name nonblank_text not null,
   status text not null default 'assigned'
     check (status in ('assigned', 'active', 'done', 'cancelled')),
-  created_at instant not null default now(),
-  updated_at instant not null default now(),
+  -- Unlike now(), this orders the routes of one transaction.
+  created_at instant not null default clock_timestamp(),
+  updated_at instant not null default clock_timestamp(),
   unique (id, company_id),
   foreign key (vehicle_id, company_id) references vehicles (id, company_id),
   foreign key (driver_id, company_id) references drivers (id, company_id)
 );
 create index on routes (vehicle_id, updated_at);
 create index on routes (vehicle_id) where status in ('assigned', 'active');
+create index on routes (driver_id);
 create unique index one_active_route_per_vehicle on routes (vehicle_id) where status = 'active';
 
 -- The vehicles that a route was taken from, maintained by a trigger. Their
@@ -24,6 +26,7 @@ create table route_reassignments (
   reassigned_at instant not null default now(),
   primary key (route_id, previous_vehicle_id)
 );
+create index on route_reassignments (previous_vehicle_id);
 
 create table stops (
   id uuid primary key default gen_random_uuid(),

@@ -1,9 +1,6 @@
 create domain working_state as text
   check (value in ('driving', 'other_work', 'availability', 'rest'));
 
--- Orders crew changes that arrive late or twice.
-alter table vehicles add column crew_changed_at instant;
-
 create table state_entries (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null,
@@ -26,6 +23,7 @@ create unique index one_open_state_entry_per_driver on state_entries (driver_id)
   where end_at is null;
 create index on state_entries (driver_id, start_at);
 create index on state_entries (driver_id, end_at);
+create index on state_entries (vehicle_id);
 
 create table tacho_activities (
   id uuid primary key default gen_random_uuid(),

@@ -10,7 +10,7 @@ create table files (
   size_bytes integer not null check (size_bytes between 1 and 20 * 1024 * 1024),
   created_at instant not null default now(),
   unique (storage_key, company_id),
-  unique nulls not distinct (company_id, uploader_id, upload_id)
+  unique nulls not distinct (uploader_id, company_id, upload_id)
 );
 
 create table route_files (
@@ -103,6 +103,7 @@ create table signatures (
   foreign key (route_id, company_id) references routes (id, company_id) on delete set null (route_id),
   foreign key (storage_key, company_id) references files (storage_key, company_id)
 );
+create index on signatures (driver_id);
 create index on signatures (stop_id);
 create index on signatures (route_id);
 

@@ -47,6 +47,7 @@ create table fuel_records (
   foreign key (driver_id, company_id) references drivers (id, company_id)
 );
 create index on fuel_records (vehicle_id, at, odometer);
+create index on fuel_records (driver_id);
 
 create trigger set_company before insert on fuel_records
 for each row execute function set_company_from_vehicle();

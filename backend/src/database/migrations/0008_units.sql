@@ -43,6 +43,8 @@ create table unit_events (
   at instant not null default now()
 );
 create index on unit_events (unit_id, at);
+create index on unit_events (vehicle_id);
+create index on unit_events (driver_id);
 
 -- Telemetry: no trigger publishes its changes.
 create table temp_readings (
@@ -54,6 +56,7 @@ create table temp_readings (
   driver_id uuid references drivers
 );
 create index on temp_readings (unit_id, at);
+create index on temp_readings (driver_id) where driver_id is not null;
 
 create function check_reading_driver() returns trigger language plpgsql as $$
 begin
