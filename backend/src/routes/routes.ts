@@ -9,7 +9,6 @@ import type { Database } from '../database/connection';
 import { idParamsSchema, type Api } from '../http/api';
 import { notifyCrew } from '../realtime/notifyCrew';
 import { listRoutes } from '../services/routes/listRoutes';
-import { omitKnownRoutes } from '../services/routes/omitKnownRoutes';
 import { saveStopOrder, startRoute } from '../services/routes/routeWrites';
 import { updateStop, updateStopTask } from '../services/routes/stopWrites';
 
@@ -17,11 +16,8 @@ export function registerRouteEndpoints(api: Api, database: Database): void {
   api.get(
     '/routes',
     { schema: { querystring: routeQuerySchema } },
-    async ({ caller, query }) =>
-      omitKnownRoutes(
-        await listRoutes(database, caller),
-        query.known?.split(',') ?? [],
-      ),
+    ({ caller, query }) =>
+      listRoutes(database, caller, query.known?.split(',') ?? []),
   );
 
   api.patch(

@@ -1,5 +1,11 @@
-import type { Route, RouteFile, Stop, StopTask } from '@kilopost/domain';
-import type { Expression, RawBuilder } from 'kysely';
+import {
+  isRouteOpen,
+  type Route,
+  type RouteFile,
+  type Stop,
+  type StopTask,
+} from '@kilopost/domain';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection';
 import { addToNow, formatInstant } from '../../database/expressions';
@@ -8,18 +14,29 @@ import {
   selectStopDocuments,
   selectStopScans,
   selectStopSignatures,
-} from '../proof/listProof';
+} from '../proof/selectProof';
+import { selectRouteVersion } from './selectRouteVersion';
 
 const CLOSED_ROUTE_WINDOW = '14 days';
+/** With parameters, the prepared plan could not use the partial index of open routes. */
+const IS_OPEN = sql<boolean>`routes.status in ('assigned', 'active')`;
 
-/** Reads the vehicle's routes in one statement, so that they come from one snapshot. */
-export function listRoutes(
+/**
+ * Reads the vehicle's routes in one statement, so that they come from one snapshot.
+ * A closed route has a version, and is replaced by it when it is in `knownVersions`.
+ */
+export async function listRoutes(
   database: Database,
   caller: Caller,
-): Promise<Route[]> {
-  return database
+  knownVersions: string[],
+): Promise<(Route | string)[]> {
+  // A null id skips the stops and files of a known route, which are most of the cost.
+  const routeId = sql<string>`case when ${IS_OPEN} or version <> all(${knownVersions}) then routes.id end`;
+  const rows = await database
     .selectFrom('routes')
-    .select(eb => [
+    .crossJoinLateral(selectRouteVersion().as('route_version'))
+    .select([
+      'version',
       'id',
       'vehicle_id as vehicleId',
       'driver_id as driverId',
@@ -27,19 +44,25 @@ export function listRoutes(
       'status',
       'created_at as createdAt',
       'updated_at as updatedAt',
-      selectStops(database, eb.ref('routes.id')).as('stops'),
-      selectFiles(database, eb.ref('routes.id')).as('files'),
+      selectStops(database, routeId).as('stops'),
+      selectFiles(database, routeId).as('files'),
     ])
     .where('vehicle_id', '=', caller.vehicleId)
     .where(eb =>
       eb.or([
-        eb('status', 'in', ['assigned', 'active']),
+        IS_OPEN,
         eb('updated_at', '>', addToNow(`-${CLOSED_ROUTE_WINDOW}`)),
       ]),
     )
     .orderBy('created_at')
     .orderBy('id')
     .execute();
+  return rows.map(({ version, ...route }) => {
+    if (isRouteOpen(route)) {
+      return route;
+    }
+    return knownVersions.includes(version) ? version : { ...route, version };
+  });
 }
 
 function selectFiles(
