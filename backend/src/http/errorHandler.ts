@@ -1,5 +1,6 @@
 import { ERROR_STATUSES, type ErrorCode } from '@kilopost/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasSqlState } from '../database/errors';
 import { RequestError } from './RequestError';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
@@ -17,6 +18,12 @@ export function sendError(
     sendErrorBody(reply, 'payload_too_large', error.message);
   } else if (error.statusCode && error.statusCode < 500) {
     sendErrorBody(reply, 'invalid_request', error.message);
+  } else if (hasSqlState(error, 'lock_not_available')) {
+    sendErrorBody(
+      reply,
+      'database_unavailable',
+      'Another transaction has locked the record',
+    );
   } else {
     // Only the stack is logged: the `detail` of a database error can contain a whole row.
     request.log.error(

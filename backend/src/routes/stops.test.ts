@@ -1,7 +1,7 @@
 import { insertRoute } from '../../../dev/dispatch/insertRoute';
+import { insertOtherVehicle } from '../../../dev/dispatch/insertUnit';
 import { SITES } from '../../../dev/seed/sites';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
-import { createVehicle } from '../admin/accounts';
 
 const ARRIVED = { status: 'arrived', arrivedAt: '2027-01-08T10:00:00.000Z' };
 const DONE = { status: 'done', doneAt: '2027-01-08T10:30:00.000Z' };
@@ -38,11 +38,7 @@ async function getStop(stopId) {
 }
 
 function createOtherVehicle() {
-  return createVehicle(backend.database, {
-    companyId: backend.fleet.companyId,
-    plate: 'OTHER',
-    driverId: null,
-  });
+  return insertOtherVehicle(backend.database, backend.fleet.companyId);
 }
 
 describe('PATCH /stops/:id', () => {
@@ -178,6 +174,34 @@ describe('PATCH /stops/:id', () => {
     const { stopId } = await dispatchStop({}, await createOtherVehicle());
 
     expect((await patchStop(stopId, ARRIVED)).status).toBe(404);
+  });
+});
+
+describe('while a console transaction holds a stop', () => {
+  /** Sends a request between the console's DELETE and its commit, which locks the route. */
+  function sendDuringDeletion(stopId, sendRequest) {
+    return backend.database.transaction().execute(async transaction => {
+      await transaction.deleteFrom('stops').where('id', '=', stopId).execute();
+      return sendRequest();
+    });
+  }
+
+  it('answers an arrival with 503 instead of deadlocking', async () => {
+    const { stopId } = await dispatchStop();
+    const response = await sendDuringDeletion(stopId, () =>
+      patchStop(stopId, ARRIVED),
+    );
+    expect(response.status).toBe(503);
+  });
+
+  it('answers a reorder with 503 instead of deadlocking', async () => {
+    const { routeId, stopId } = await dispatchStop();
+    const response = await sendDuringDeletion(stopId, () =>
+      backend.driver.sendRequest('PUT', `/routes/${routeId}/stop-order`, {
+        stopIds: [stopId],
+      }),
+    );
+    expect(response.status).toBe(503);
   });
 });
 

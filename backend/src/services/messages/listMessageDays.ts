@@ -1,13 +1,10 @@
 import type { MessageDay } from '@kilopost/domain';
 import { sql } from 'kysely';
-import { DatabaseError } from 'pg';
 import type { Database } from '../../database/connection';
+import { hasSqlState } from '../../database/errors';
 import { RequestError } from '../../http/RequestError';
 import type { Caller } from '../accounts/callers';
 import { IS_DURING_ASSIGNMENT, IS_UNREAD } from './messageVisibility';
-
-/** SQLSTATE invalid_parameter_value. */
-const UNKNOWN_TIME_ZONE_CODE = '22023';
 
 /** Returns the days that have messages, oldest first. `timeZone` defaults to the company's. */
 export async function listMessageDays(
@@ -32,10 +29,7 @@ export async function listMessageDays(
       group by day order by day`.execute(database);
     return rows;
   } catch (error) {
-    if (
-      error instanceof DatabaseError &&
-      error.code === UNKNOWN_TIME_ZONE_CODE
-    ) {
+    if (hasSqlState(error, 'invalid_parameter_value')) {
       throw new RequestError(
         'invalid_request',
         `querystring.timeZone: Unknown time zone "${timeZone}"`,

@@ -1,6 +1,6 @@
 import { reorderStops, type Route } from '@kilopost/domain';
 import type { Database } from '../../database/connection';
-import { isConstraintViolation } from '../../database/constraints';
+import { isConstraintViolation } from '../../database/errors';
 import { createNotFoundError, RequestError } from '../../http/RequestError';
 import type { Caller } from '../accounts/callers';
 import { isWritableRoute } from './routeAccess';
@@ -49,11 +49,13 @@ export function saveStopOrder(
     if (route.vehicleId !== caller.vehicleId) {
       return;
     }
+    // NOWAIT avoids a deadlock with the console, as in `lockStop`.
     const stops = await transaction
       .selectFrom('stops')
       .select(['id', 'seq', 'seq as previousSeq', 'status'])
       .where('route_id', '=', routeId)
       .forNoKeyUpdate()
+      .noWait()
       .execute();
     const movedStops = reorderStops(stops, stopIds).filter(
       stop => stop.seq !== stop.previousSeq,

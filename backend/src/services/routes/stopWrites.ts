@@ -18,15 +18,7 @@ export function updateStop(
   update: StopUpdate,
 ): Promise<void> {
   return database.transaction().execute(async transaction => {
-    const stop = await transaction
-      .selectFrom('routes')
-      .innerJoin('stops', 'stops.route_id', 'routes.id')
-      .select(['stops.status', 'stops.arrived_at as arrivedAt'])
-      .where('stops.id', '=', stopId)
-      .where(isWritableRoute(caller))
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError('stop id', stopId));
-
+    const stop = await lockStop(transaction, caller, stopId);
     if (isAlreadyApplied(stop, update)) {
       return;
     }
@@ -60,6 +52,27 @@ export async function updateStopTask(
     .where(isWritableRoute(caller))
     .returning('stop_tasks.id')
     .executeTakeFirstOrThrow(() => createNotFoundError('stop task id', taskId));
+}
+
+/**
+ * Locks the route and then the stop. A console transaction that holds the stop locks the
+ * route at its commit, so waiting for the stop would deadlock. The app retries the failure.
+ */
+function lockStop(
+  transaction: Database,
+  caller: Caller,
+  stopId: string,
+): Promise<Pick<Stop, 'status' | 'arrivedAt'>> {
+  return transaction
+    .selectFrom('routes')
+    .innerJoin('stops', 'stops.route_id', 'routes.id')
+    .select(['stops.status', 'stops.arrived_at as arrivedAt'])
+    .where('stops.id', '=', stopId)
+    .where(isWritableRoute(caller))
+    .forNoKeyUpdate('routes')
+    .forNoKeyUpdate('stops')
+    .noWait()
+    .executeTakeFirstOrThrow(() => createNotFoundError('stop id', stopId));
 }
 
 /** Detects a replay, or the same tap on the co-driver's device. The first time stays. */

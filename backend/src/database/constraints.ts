@@ -1,8 +1,0 @@
-import { DatabaseError } from 'pg';
-
-export function isConstraintViolation(
-  error: unknown,
-  constraintName: string,
-): boolean {
-  return error instanceof DatabaseError && error.constraint === constraintName;
-}
