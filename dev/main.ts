@@ -6,6 +6,7 @@ import { createServer } from 'vite';
 import { runProgram } from '../backend/src/commandLine';
 import { readConfiguration } from '../backend/src/configuration';
 import { startServer } from '../backend/src/server';
+import { assertPortIsFree } from './assertPortIsFree';
 import { getDevDatabaseUrl } from './database';
 import { getDevFileStorageDirectory } from './fileStorageDirectory';
 import { createDispatchPlugin } from './preview/dispatchPlugin';
@@ -29,17 +30,18 @@ runProgram(async () => {
     options: { reset: { type: 'boolean', default: false } },
   });
   const databaseUrl = getDevDatabaseUrl();
+  const configuration = readConfiguration({
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    FILE_STORAGE_DIRECTORY: getDevFileStorageDirectory(),
+  });
+  // Checked first, so that --reset cannot drop the database of a running instance.
+  await assertPortIsFree(configuration);
   await prepareDevDatabase(databaseUrl, { shouldReset: values.reset });
   startSensorFeed(databaseUrl);
 
-  const backend = await startServer(
-    readConfiguration({
-      LOG_LEVEL: 'warn',
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      FILE_STORAGE_DIRECTORY: getDevFileStorageDirectory(),
-    }),
-  );
+  const backend = await startServer(configuration);
   const preview = await createServer(
     createViteConfig(backend.url, [createDispatchPlugin(databaseUrl)]),
   );
@@ -66,6 +68,8 @@ Kilopost is running. Press Ctrl+C to stop.
   Company    ${TEST_COMPANY.code}
   Usernames  ${TEST_DRIVER.username} (driver), ${TEST_CO_DRIVER.username} (co-driver)
   Password   ${TEST_PASSWORD}
+
+The data is kept between runs. For fresh sample data: npm run dev -- --reset
 `);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

@@ -9,5 +9,5 @@ runProgram(async () => {
     name,
     words.join(' ').trim() || undefined,
   );
-  console.table(output);
+  console.table(output.length > 0 ? output : 'No matching rows');
 });

@@ -1,3 +1,4 @@
+import { MAX_MESSAGE_LENGTH } from '@kilopost/domain';
 import { sql } from 'kysely';
 import type { DispatchCommand } from './DispatchCommand';
 
@@ -10,6 +11,11 @@ export const MESSAGE_COMMANDS: DispatchCommand[] = [
     usage: '[text]  Send a message',
     buttonLabel: 'Send a message',
     async runCommand(database, { vehicleId }, body = DEFAULT_BODY) {
+      if (body.length > MAX_MESSAGE_LENGTH) {
+        throw new Error(
+          `text must have at most ${MAX_MESSAGE_LENGTH} characters, received ${body.length}`,
+        );
+      }
       await database
         .insertInto('messages')
         .values({ vehicle_id: vehicleId, from_role: 'dispatcher', body })

@@ -43,7 +43,7 @@ export async function runDispatchCommand(
   return runWithDatabase(databaseUrl, async database => {
     const fleet = await getTestFleet(database).catch((error: unknown) => {
       throw new Error(
-        'The test company was not found. Run `npm run dev` once to create it.',
+        'Cannot read the test company. Check DATABASE_URL, and run `npm run dev` once to create it.',
         { cause: error },
       );
     });

@@ -16,7 +16,7 @@ import {
 } from '../testLogins';
 import type { Endpoint } from './router';
 
-export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
+const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
 export const DRIVER_ID = '00000000-0000-4000-8000-000000000002';
 export const CO_DRIVER_ID = '00000000-0000-4000-8000-000000000003';
 export const VEHICLE_ID = '00000000-0000-4000-8000-000000000004';

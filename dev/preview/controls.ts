@@ -3,7 +3,6 @@ import { isSwitchOn, setSwitch } from '../standIns/deviceSwitches';
 function addLogLine(text: string): void {
   const line = document.createElement('p');
   line.textContent = text;
-  line.style.overflowWrap = 'anywhere';
   document.querySelector('[role=log]')?.prepend(line);
 }
 

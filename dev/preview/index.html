@@ -33,6 +33,7 @@
         align-content: start;
         gap: 10px;
         width: 240px;
+        overflow-wrap: anywhere;
       }
       h2 {
         margin: 12px 0 0;
@@ -48,6 +49,7 @@
     <iframe title="Phone" src="/phone.html"></iframe>
     <aside>
       <h2>Phone</h2>
+      <label><input type="checkbox" id="landscape" /> Landscape</label>
       <label
         ><input type="checkbox" data-switch="airplaneMode" /> Airplane
         mode</label
@@ -64,7 +66,6 @@
         ><input type="checkbox" data-switch="notificationsBlocked" />
         Notifications denied</label
       >
-      <label><input type="checkbox" id="landscape" /> Landscape</label>
       <label
         ><input type="checkbox" data-switch="cameraBlocked" /> Camera
         blocked</label

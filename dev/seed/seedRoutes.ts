@@ -24,7 +24,7 @@ export async function seedRoutes(
 }
 
 /** The route that `npm run dispatch -- route` sends. */
-export function buildExtraRoute(name = 'Praha – Brno'): RouteDraft {
+export function buildExtraRoute(name = 'Plzeň – Brno'): RouteDraft {
   return {
     name,
     stops: [

@@ -7,11 +7,11 @@ const PASSWORD = 'a long password';
 
 const backend = setUpBackendTests();
 
-function runCommand(commandLine, inputLine = PASSWORD) {
+function runCommand(commandLine, password = PASSWORD) {
   return runAdminCommand(
     backend.database,
     commandLine.split(' '),
-    async () => inputLine,
+    async () => password,
   );
 }
 
@@ -81,6 +81,10 @@ it.each([
   ['create-company --code A --name A', '--time-zone: Required'],
   [
     'create-company --code A --name A --time-zone Prague',
+    '--time-zone: Expected an IANA time zone',
+  ],
+  [
+    'create-company --code A --name A --time-zone CET',
     '--time-zone: Expected an IANA time zone',
   ],
   ['create-api-key --company MISSING', 'No company has the code "MISSING"'],

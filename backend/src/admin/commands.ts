@@ -29,8 +29,12 @@ const USAGE = `Usage: npm run admin -- <command>
   revoke-sessions  --company <code> --username <username>`;
 
 const textSchema = createTextSchema(MAX_LOGIN_NAME_LENGTH);
+/** The SQL domain `time_zone_name` refuses abbreviations and fixed offsets, such as CET and Etc/GMT+1. */
+const TIME_ZONE_NAMES = moment.tz
+  .names()
+  .filter(name => /^(UTC|\D+\/\D+)$/.test(name));
 const timeZoneSchema = textSchema.refine(
-  name => moment.tz.zone(name) !== null,
+  name => TIME_ZONE_NAMES.includes(name),
   'Expected an IANA time zone such as Europe/Prague',
 );
 const accountOptions = { company: textSchema, username: textSchema };
@@ -39,7 +43,7 @@ const accountOptions = { company: textSchema, username: textSchema };
 export async function runAdminCommand(
   database: Database,
   [commandName, ...args]: string[],
-  readInputLine: () => Promise<string>,
+  readPassword: () => Promise<string>,
 ): Promise<string> {
   switch (commandName) {
     case 'create-company': {
@@ -59,7 +63,7 @@ export async function runAdminCommand(
         name: textSchema,
       });
       const companyId = await getCompanyId(database, company);
-      const password = validatePassword(await readInputLine());
+      const password = validatePassword(await readPassword());
       return createDriver(database, { companyId, username, name, password });
     }
     case 'set-password': {
@@ -68,7 +72,7 @@ export async function runAdminCommand(
       await setPassword(
         database,
         authUserId,
-        validatePassword(await readInputLine()),
+        validatePassword(await readPassword()),
       );
       return 'Password set and sessions revoked';
     }

@@ -3,8 +3,13 @@ import { runProgram, runWithDatabase } from '../commandLine';
 import { readDatabaseUrl } from '../configuration';
 import { runAdminCommand } from './commands';
 
-async function readInputLine(): Promise<string> {
-  const lines = createInterface({ input: process.stdin });
+/** Reads one line of standard input. Without an `output` stream, readline does not echo what is typed. */
+async function readPassword(): Promise<string> {
+  const { isTTY } = process.stdin;
+  const lines = createInterface({ input: process.stdin, terminal: isTTY });
+  if (isTTY) {
+    console.error('Type the password and press Enter. It is not shown.');
+  }
   for await (const line of lines) {
     lines.close();
     return line;
@@ -15,7 +20,7 @@ async function readInputLine(): Promise<string> {
 runProgram(async () => {
   const databaseUrl = readDatabaseUrl(process.env);
   const output = await runWithDatabase(databaseUrl, database =>
-    runAdminCommand(database, process.argv.slice(2), readInputLine),
+    runAdminCommand(database, process.argv.slice(2), readPassword),
   );
   console.log(output);
 });
