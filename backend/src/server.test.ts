@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { replaceDatabaseName } from '../../dev/database';
 import { createApiClient } from '../../test/support/apiClient';
 import { setUpBackendTests } from '../../test/support/setUpBackendTests';
+import { waitUntil } from '../../test/support/waitUntil';
 import { readConfiguration } from './configuration';
 import { startServer } from './server';
 
@@ -11,9 +12,10 @@ const backend = setUpBackendTests();
 async function waitUntilQueryBlocks() {
   const query =
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  while ((await backend.runSql(query)).length === 0) {
-    await sleep(10);
-  }
+  await waitUntil(
+    'a query waits for a lock',
+    async () => (await backend.runSql(query)).length > 0,
+  );
 }
 
 it('reports health without a token', async () => {
@@ -69,7 +71,7 @@ it('finishes a running request before it shuts down', async () => {
 
   expect((await response).status).toBe(200);
   await closing;
-}, 30_000);
+});
 
 it('names a missing environment variable', () => {
   expect(() => readConfiguration({})).toThrow(/DATABASE_URL/);

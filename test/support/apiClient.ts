@@ -1,8 +1,6 @@
 import { tokenPairSchema } from '@kilopost/domain';
 import { TEST_DRIVER, TEST_PASSWORD } from '../../dev/testLogins';
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 export function createApiClient(baseUrl: string, token?: string) {
   return {
     async sendRequest(

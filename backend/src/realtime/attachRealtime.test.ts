@@ -1,5 +1,4 @@
 import { insertRoute } from '../../../dev/dispatch/insertRoute';
-import { logInDriver } from '../../../test/support/apiClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
 import {
   connectSocket,
@@ -59,11 +58,7 @@ it('moves a connected socket to a newly assigned vehicle', async () => {
 
 it("tells the co-driver's device about the driver's write", async () => {
   const routeId = await dispatchRoute();
-  const coDriver = await logInDriver(
-    backend.url,
-    backend.fleet.companyCode,
-    'akowalska',
-  );
+  const coDriver = await backend.logInCoDriver();
   const event = waitForEvent(
     await connectSocket(backend.url, coDriver.sessionToken),
     'collection:changed',

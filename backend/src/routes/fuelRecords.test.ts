@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { insertFuelDirective } from '../../../dev/dispatch/insertFuelDirective';
-import { TEST_CO_DRIVER } from '../../../dev/testLogins';
 import {
   buildFuelDirective,
   buildFuelRecord,
@@ -272,11 +271,7 @@ describe('PUT /fuel-records/:id', () => {
 
   it("refuses the co-driver's correction", async () => {
     const { body: record } = await postRecord();
-    const coDriver = await logInDriver(
-      backend.url,
-      backend.fleet.companyCode,
-      TEST_CO_DRIVER.username,
-    );
+    const coDriver = await backend.logInCoDriver();
 
     expect((await putRecord(record, coDriver)).status).toBe(404);
   });

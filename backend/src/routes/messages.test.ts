@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_UNREAD_MESSAGE_COUNT, messageSchema } from '@kilopost/domain';
-import { TEST_CO_DRIVER } from '../../../dev/testLogins';
-import { logInDriver } from '../../../test/support/apiClient';
 import {
   dispatchMessage,
   insertMessageHistory,
@@ -236,11 +234,7 @@ describe('POST /messages', () => {
   });
 
   it("notifies the co-driver's device", async () => {
-    const coDriver = await logInDriver(
-      backend.url,
-      backend.fleet.companyCode,
-      TEST_CO_DRIVER.username,
-    );
+    const coDriver = await backend.logInCoDriver();
     const event = waitForEvent(
       await connectSocket(backend.url, coDriver.sessionToken),
       'collection:changed',

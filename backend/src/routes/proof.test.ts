@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { PROOF_PAGE_SIZE, routeSchema } from '@kilopost/domain';
 import { insertRoute } from '../../../dev/dispatch/insertRoute';
+import { insertOtherVehicle } from '../../../dev/dispatch/insertUnit';
 import { SITES } from '../../../dev/seed/sites';
-import { TEST_CO_DRIVER } from '../../../dev/testLogins';
-import { logInDriver } from '../../../test/support/apiClient';
 import { createFileClient } from '../../../test/support/fileClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
-import { createApiKey, createVehicle } from '../admin/accounts';
+import { createApiKey } from '../admin/accounts';
 
 const TAP_TIME = '2027-01-08T10:03:00.000Z';
 const FIELDS = {
@@ -58,14 +57,6 @@ async function getRoute() {
   return routeSchema.parse(body[0]);
 }
 
-function logInCoDriver() {
-  return logInDriver(
-    backend.url,
-    backend.fleet.companyCode,
-    TEST_CO_DRIVER.username,
-  );
-}
-
 describe.each(['document', 'scan', 'signature'])('a %s', kind => {
   const tasks = [
     { kind: 'check', text: 'Unload' },
@@ -97,7 +88,7 @@ describe.each(['document', 'scan', 'signature'])('a %s', kind => {
     expect(await listRows(kind)).toHaveLength(1);
   });
 
-  it('ticks only the first open task of its kind, also when replayed', async () => {
+  it('completes only the first open task of its kind, also when replayed', async () => {
     const fields = { ...(await dispatchStop({ tasks })), id: randomUUID() };
 
     await postProof(kind, fields);
@@ -106,7 +97,7 @@ describe.each(['document', 'scan', 'signature'])('a %s', kind => {
     expect(await listDoneTasks()).toEqual(['First']);
   });
 
-  it('ticks the task that it names', async () => {
+  it('completes the task that it names', async () => {
     const target = await dispatchStop({ tasks });
     const taskId = (await getRoute()).stops[0].tasks[2].id;
 
@@ -150,12 +141,10 @@ describe.each(['document', 'scan', 'signature'])('a %s', kind => {
 
   it('is linked after dispatch reassigned the route', async () => {
     const target = await dispatchStop();
-    const { companyId } = backend.fleet;
-    const vehicleId = await createVehicle(backend.database, {
-      companyId,
-      plate: 'OTHER',
-      driverId: null,
-    });
+    const vehicleId = await insertOtherVehicle(
+      backend.database,
+      backend.fleet.companyId,
+    );
     await backend.runSql('update routes set vehicle_id = $1 where id = $2', [
       vehicleId,
       target.routeId,
@@ -179,9 +168,9 @@ describe.each(['document', 'scan', 'signature'])('a %s', kind => {
     const fields = { ...(await dispatchStop()), id: randomUUID() };
     await postProof(kind, fields);
 
-    expect((await postProof(kind, fields, await logInCoDriver())).status).toBe(
-      404,
-    );
+    expect(
+      (await postProof(kind, fields, await backend.logInCoDriver())).status,
+    ).toBe(404);
   });
 });
 
@@ -264,7 +253,7 @@ describe.each([
   });
 
   it("omits the co-driver's records", async () => {
-    await postProof(kind, {}, await logInCoDriver());
+    await postProof(kind, {}, await backend.logInCoDriver());
 
     expect((await backend.driver.sendRequest('GET', `/${kind}s`)).body).toEqual(
       [],

@@ -101,7 +101,7 @@ describe('PATCH /routes/:id', () => {
     ]);
   });
 
-  it('accepts a late start without reviving a cancelled route', async () => {
+  it('accepts a late start without reactivating a cancelled route', async () => {
     const response = await startRoute(
       (await dispatchRoute({ status: 'cancelled' })).routeId,
     );

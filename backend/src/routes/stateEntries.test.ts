@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { WORKING_STATES } from '@kilopost/domain';
 import fc from 'fast-check';
 import { getTimeOnDay } from '../../../dev/seed/sampleTimes';
-import { TEST_CO_DRIVER } from '../../../dev/testLogins';
 import { addMinutes } from '../../../test/builders/workingTime';
-import { logInDriver } from '../../../test/support/apiClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
 
 const START = getTimeOnDay(-2, '08:00');
@@ -22,14 +20,6 @@ function postEntry(fields, driver = backend.driver) {
 
 async function getEntries(driver = backend.driver) {
   return (await driver.sendRequest('GET', '/state-entries')).body;
-}
-
-function logInCoDriver() {
-  return logInDriver(
-    backend.url,
-    backend.fleet.companyCode,
-    TEST_CO_DRIVER.username,
-  );
 }
 
 describe('POST /state-entries', () => {
@@ -54,7 +44,7 @@ describe('POST /state-entries', () => {
     ]);
   });
 
-  it('leaves one unbroken log with one open entry after concurrent and replayed taps', async () => {
+  it('leaves one contiguous log with one open entry after concurrent and replayed taps', async () => {
     const tap = fc.record({
       state: fc.constantFrom(...WORKING_STATES),
       start: fc.nat(12).map(index => addMinutes(START, index * 200)),
@@ -140,14 +130,14 @@ describe('POST /state-entries', () => {
   });
 
   it('answers 404 for the id of another driver’s entry', async () => {
-    const { body } = await postEntry({}, await logInCoDriver());
+    const { body } = await postEntry({}, await backend.logInCoDriver());
     expect((await postEntry({ id: body.id })).status).toBe(404);
   });
 });
 
 it('hides a driver’s entries from the co-driver', async () => {
   await postEntry({});
-  expect(await getEntries(await logInCoDriver())).toEqual([]);
+  expect(await getEntries(await backend.logInCoDriver())).toEqual([]);
 });
 
 it('refuses a second open entry from the console', async () => {
@@ -210,7 +200,7 @@ describe('PUT /vehicles/:id/active-driver', () => {
   }
 
   it('swaps the crew once, however often it is replayed', async () => {
-    const coDriver = await logInCoDriver();
+    const coDriver = await backend.logInCoDriver();
     await putActiveDriver(coDriver, START);
     await putActiveDriver(coDriver, START);
     expect(await getVehicle()).toMatchObject({
@@ -221,7 +211,7 @@ describe('PUT /vehicles/:id/active-driver', () => {
 
   it('ignores a change that is older than the last one', async () => {
     await putActiveDriver(backend.driver, addMinutes(START, 60));
-    await putActiveDriver(await logInCoDriver(), START);
+    await putActiveDriver(await backend.logInCoDriver(), START);
     expect((await getVehicle()).currentDriverId).toBe(backend.fleet.driverId);
   });
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { getDayAt, shiftDay } from '@kilopost/domain';
 import { getTimeOnDay } from '../../../dev/seed/sampleTimes';
 import { TEST_COMPANY } from '../../../dev/testLogins';
 import { addMinutes } from '../../../test/builders/workingTime';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
+import { waitUntil } from '../../../test/support/waitUntil';
 
 const START = getTimeOnDay(-3, '08:00');
 const DAY = getDayAt(START, TEST_COMPANY.timeZone);
@@ -58,9 +58,10 @@ function acceptSheet() {
 async function waitUntilRefreshed() {
   const query =
     "select from trip_sheet_refreshes where driver_id = $1 and due_at < now() + interval '2 minutes'";
-  while ((await runDriverSql(query)).length > 0) {
-    await sleep(100);
-  }
+  await waitUntil(
+    'the trip sheets are refreshed',
+    async () => (await runDriverSql(query)).length === 0,
+  );
 }
 
 describe('totals', () => {
@@ -96,7 +97,7 @@ describe('totals', () => {
     expect((await getSheet()).work_min).toBe(40);
   });
 
-  it('catch up when the console reopens an accepted sheet', async () => {
+  it('are recalculated when the console reopens an accepted sheet', async () => {
     await logDrive();
     await acceptSheet();
     await postEntry(MANUAL_REST);

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import fastify from 'fastify';
+import { waitUntil } from '../../../../test/support/waitUntil';
 import { attachUploadCleanup } from './attachUploadCleanup';
 import { FileStorage } from './FileStorage';
 
@@ -45,7 +45,8 @@ it('removes a file that becomes stale after start-up', async () => {
 
   await utimes(partialFilePath, 0, 0);
 
-  while (existsSync(partialFilePath)) {
-    await sleep(20);
-  }
+  await waitUntil(
+    'the partial file is removed',
+    () => !existsSync(partialFilePath),
+  );
 });

@@ -20,7 +20,7 @@ type InsertRow = (
   columns: LinkColumns & { id: string; driver_id: string },
 ) => Promise<{ collectedAt: string } | undefined>;
 
-/** Stores a document, scan or signature once, links it to its stop and ticks its task. */
+/** Stores a document, scan or signature once, links it to its stop and completes its task. */
 export function saveProof(
   database: Database,
   caller: Caller,
@@ -43,7 +43,7 @@ export function saveProof(
       throw createNotFoundError(`${kind} id`, proof.id);
     }
     if (row && link.stop_id) {
-      await tickTask(
+      await completeTask(
         transaction,
         link.stop_id,
         kind,
@@ -101,7 +101,7 @@ async function resolveLink(
   throw createNotFoundError('stopId', stopId);
 }
 
-async function tickTask(
+async function completeTask(
   transaction: Database,
   stopId: string,
   kind: ProofKind,

@@ -74,16 +74,25 @@ export async function addManualReading(
     )
     .executeTakeFirstOrThrow(() => createNotFoundError('unit id', unitId));
 
-  const identity = { id, unit_id: unitId, driver_id: caller.driverId };
   await database
     .insertInto('temp_readings')
-    .values({ ...identity, at, celsius, manual: true })
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .execute();
-  await database
-    .selectFrom('temp_readings')
-    .select('id')
-    .where(eb => eb.and(identity))
+    .values({
+      id,
+      unit_id: unitId,
+      driver_id: caller.driverId,
+      at,
+      celsius,
+      manual: true,
+    })
+    // The update changes nothing. It returns a row for a replay, and none for another reading's id.
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet({ manual: true })
+        .where('temp_readings.unit_id', '=', unitId)
+        .where('temp_readings.driver_id', '=', caller.driverId),
+    )
+    .returning('id')
     .executeTakeFirstOrThrow(
       () =>
         new RequestError(

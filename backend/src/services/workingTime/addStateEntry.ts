@@ -9,7 +9,7 @@ import type { Database } from '../../database/connection';
 import { createNotFoundError, RequestError } from '../../http/RequestError';
 import type { Caller } from '../accounts/callers';
 import { resolveVehicleId } from '../accounts/vehicleAccess';
-import { runWithLockedLog, type LockedLog } from './driverLogs';
+import { runWithLockedLog, type LockedLog } from './lockedLog';
 import { refreshTripSheets } from './refreshTripSheets';
 
 /** Devices correct their clock only when it is more than 2 minutes off. */

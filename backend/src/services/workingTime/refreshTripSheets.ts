@@ -9,7 +9,8 @@ import {
 } from '@kilopost/domain';
 import { sql } from 'kysely';
 import { addToNow } from '../../database/expressions';
-import { listStateEntries, type LockedLog } from './driverLogs';
+import { listStateEntries } from './driverLogs';
+import type { LockedLog } from './lockedLog';
 
 const OPEN_ENTRY_REFRESH_INTERVAL = '5 minutes';
 /** Keeps a tap from a device whose clock was reset to 1970 from creating decades of sheets. */

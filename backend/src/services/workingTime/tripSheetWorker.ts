@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { addToNow } from '../../database/expressions';
-import { runWithLockedLog } from './driverLogs';
+import { runWithLockedLog } from './lockedLog';
 import { refreshTripSheets } from './refreshTripSheets';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;

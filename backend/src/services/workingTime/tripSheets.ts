@@ -7,7 +7,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { RequestError } from '../../http/RequestError';
-import { runWithLockedLog } from './driverLogs';
+import { runWithLockedLog } from './lockedLog';
 import { refreshTripSheets } from './refreshTripSheets';
 
 const DEFAULT_DAY_COUNT = 31;
