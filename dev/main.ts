@@ -39,7 +39,7 @@ runProgram(async () => {
   // Checked first, so that --reset cannot drop the database of a running instance.
   await assertPortIsFree(configuration);
   await prepareDevDatabase(databaseUrl, { shouldReset: values.reset });
-  startSensorFeed(databaseUrl);
+  const stopSensorFeed = startSensorFeed(databaseUrl);
 
   const backend = await startServer(configuration);
   const preview = await createServer(
@@ -73,6 +73,7 @@ The data is kept between runs. For fresh sample data: npm run dev -- --reset
 `);
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  stopSensorFeed();
   metro.removeAllListeners('exit').kill();
   await Promise.all([preview.close(), backend.close()]);
 });
