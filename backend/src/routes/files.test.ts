@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { MAX_FILE_SIZE_BYTES, MEGABYTE } from '@kilopost/domain';
 import { createApiClient, logInDriver } from '../../../test/support/apiClient';
 import { createFileClient } from '../../../test/support/fileClient';
 import { setUpBackendTests } from '../../../test/support/setUpBackendTests';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { createApiKey } from '../admin/accounts';
 import { readConfiguration } from '../configuration';
 import { startServer } from '../server';
@@ -29,10 +29,11 @@ function listIncomingFiles() {
   return readdir(getStoragePath('incoming'));
 }
 
-async function waitForIncomingFileCount(expectedCount) {
-  while ((await listIncomingFiles()).length !== expectedCount) {
-    await setTimeout(20);
-  }
+function waitForIncomingFileCount(expectedCount) {
+  return waitUntil(
+    `${expectedCount} files are incoming`,
+    async () => (await listIncomingFiles()).length === expectedCount,
+  );
 }
 
 /** Starts an upload whose body the test writes by hand. */
