@@ -1,18 +1,27 @@
 import { sql } from 'kysely';
 import type { DispatchCommand } from './DispatchCommand';
 
+const CELSIUS_PATTERN = /^[+-]?\d{1,3}(\.\d+)?$/;
+
 export const UNIT_COMMANDS: DispatchCommand[] = [
   {
     name: 'temperature',
-    usage: '[celsius]  Send a sensor reading for each attached unit',
-    buttonLabel: 'Send a temperature',
-    async runCommand(database, { vehicleId }, celsius = '4.2') {
+    usage:
+      '[celsius]  Send a sensor reading for each attached unit (default: the middle of its range)',
+    async runCommand(database, { vehicleId }, celsiusText) {
+      if (celsiusText && !CELSIUS_PATTERN.test(celsiusText)) {
+        throw new Error(
+          `celsius must be a number such as -18.5, received "${celsiusText}"`,
+        );
+      }
+      const celsius = sql`coalesce(${celsiusText ?? null}, round((min_celsius + max_celsius) / 2, 1))`;
       const { numAffectedRows } = await sql`
         insert into temp_readings (unit_id, celsius)
-        select id, ${celsius} from units where attached_vehicle_id = ${vehicleId}`.execute(
+        select id, ${celsius} from units
+        where attached_vehicle_id = ${vehicleId} and ${celsius} is not null`.execute(
         database,
       );
-      return numAffectedRows ? `Sent ${celsius} °C` : 'No unit is attached';
+      return `Sensor readings sent: ${numAffectedRows}`;
     },
   },
   {
