@@ -51,7 +51,8 @@ export class Collection<Data> {
 
   /**
    * Declares how a kind of write changes the data. `applyWrite` must be pure and
-   * idempotent. With `isExact` it gives the backend's own result, so no fetch follows.
+   * idempotent. A write with a file is applied again once it has its storage key.
+   * With `isExact` it gives the backend's own result, so no fetch follows.
    */
   addReducer<Payload>(
     writeKind: WriteKind<Payload>,
@@ -128,14 +129,15 @@ export class Collection<Data> {
       return;
     }
     if (type === 'added') {
-      this.updateView(ownerId, {
-        data: this.applyItem(this.getOwnerView(ownerId).data, item),
-      });
-    }
-    // The view applied an item with a file before its storage key was known.
-    const hasNewStorageKey = type === 'sent' && item.file !== null;
-    if (type === 'rejected' || type === 'discarded' || hasNewStorageKey) {
+      this.applyToView(ownerId, [item]);
+    } else if (type === 'rejected' || type === 'discarded') {
       this.rebuildView(ownerId);
+    } else if (type === 'sent' && item.file) {
+      // The view applied the item before its storage key was known.
+      const successors = this.getPendingItems(ownerId).filter(
+        ({ orderingKey }) => orderingKey === item.orderingKey,
+      );
+      this.applyToView(ownerId, [item, ...successors]);
     }
     if (type === 'rejected' || !this.exactKinds.has(item.kind)) {
       this.unverifiedOwnerIds.add(ownerId);
@@ -183,11 +185,19 @@ export class Collection<Data> {
 
   private rebuildView(ownerId: string): void {
     const cachedData = this.caches.get(ownerId)?.data;
-    let data = cachedData ?? this.definition.emptyData;
-    for (const item of this.getPendingItems(ownerId)) {
-      data = this.applyItem(data, item);
-    }
+    const data = this.applyItems(
+      cachedData ?? this.definition.emptyData,
+      this.getPendingItems(ownerId),
+    );
     this.updateView(ownerId, { data, isLoaded: cachedData !== undefined });
+  }
+
+  private applyToView(ownerId: string, items: OutboxItem[]): void {
+    const previousData = this.getOwnerView(ownerId).data;
+    const data = this.applyItems(previousData, items);
+    if (data !== previousData) {
+      this.updateView(ownerId, { data });
+    }
   }
 
   private updateView(
@@ -212,6 +222,10 @@ export class Collection<Data> {
           this.reducers.has(item.kind) &&
           this.getOwnerId(item.driverId) === ownerId,
       );
+  }
+
+  private applyItems(data: Data, items: OutboxItem[]): Data {
+    return items.reduce((result, item) => this.applyItem(result, item), data);
   }
 
   private applyItem(data: Data, item: OutboxItem): Data {
