@@ -1,6 +1,12 @@
 import { buildDocument, buildScan } from '../../../test/builders/proof';
 import { buildRoute, buildTask } from '../../../test/builders/routes';
-import { applyStopScan, buildStopTarget, sortDocuments } from './reducers';
+import {
+  addDocument,
+  applyStopDocument,
+  applyStopScan,
+  buildStopTarget,
+  sortDocuments,
+} from './reducers';
 
 const routes = [
   buildRoute({
@@ -61,4 +67,23 @@ it('sorts the newest document first, with its pages in order', () => {
     secondPage,
     older,
   ]);
+});
+
+describe('a page that is applied again after its upload', () => {
+  const queuedPage = buildDocument({ storageKey: null });
+  const uploadedPage = { ...queuedPage, storageKey: 'key-1' };
+
+  it('gets its storage key in the list', () => {
+    expect(addDocument([queuedPage], uploadedPage)).toEqual([uploadedPage]);
+  });
+
+  it('gets its storage key at its stop', () => {
+    const queuedRoutes = [
+      buildRoute({ stops: [{ id: 'stop-1', documents: [queuedPage] }] }),
+    ];
+
+    expect(
+      applyStopDocument(queuedRoutes, { stopId: 'stop-1' }, uploadedPage),
+    ).toMatchObject([{ stops: [{ documents: [uploadedPage] }] }]);
+  });
 });

@@ -54,10 +54,17 @@ export function applyStopDocument(
   target: ProofTarget,
   document: StopDocument,
 ): Route[] {
-  return mapTargetStop(routes, target, 'document', document.id, stop => ({
-    ...tickTask(stop, target, 'document', document.createdAt),
-    documents: [...stop.documents, document],
-  }));
+  if (!target.stopId) {
+    return routes;
+  }
+  return mapStop(routes, target.stopId, stop =>
+    hasRecord(stop.documents, document.id)
+      ? { ...stop, documents: fillStorageKey(stop.documents, document) }
+      : {
+          ...tickTask(stop, target, 'document', document.createdAt),
+          documents: [...stop.documents, document],
+        },
+  );
 }
 
 export function applyStopScan(
@@ -87,7 +94,7 @@ export function addDocument(
   document: Document,
 ): Document[] {
   return hasRecord(documents, document.id)
-    ? documents
+    ? fillStorageKey(documents, document)
     : [document, ...documents];
 }
 
@@ -138,6 +145,16 @@ function tickTask(
       task === provenTask ? { ...task, doneAt } : task,
     ),
   };
+}
+
+/** A page is first added without a storage key, which it gets with its upload. */
+function fillStorageKey<Page extends StopDocument>(
+  pages: Page[],
+  { id, storageKey }: StopDocument,
+): Page[] {
+  return pages.map(page =>
+    page.id === id && storageKey ? { ...page, storageKey } : page,
+  );
 }
 
 function hasRecord(records: { id: string }[], id: string): boolean {

@@ -71,9 +71,11 @@ export function applyStopTaskUpdate(
   taskId: string,
   doneAt: string | null,
 ): Route[] {
+  const hasTask = (stop: Stop): boolean =>
+    stop.tasks.some(task => task.id === taskId);
   const taskStop = routes
-    .flatMap(route => route.stops)
-    .find(stop => stop.tasks.some(task => task.id === taskId));
+    .find(route => route.stops.some(hasTask))
+    ?.stops.find(hasTask);
   if (!taskStop) {
     return routes;
   }

@@ -19,6 +19,8 @@ interface ActivityLogDefinition<Row> {
   name: string;
   path: string;
   rowSchema: z.ZodType<Row>;
+  /** For a log that sends no socket events. */
+  polling?: 'telemetry';
 }
 
 /** A driver's last 29 UTC days, read as one collection. Only the small recent part is polled. */
@@ -31,7 +33,7 @@ export interface ActivityLog<Row> extends ReadableCollection<Row[]> {
 
 export function createActivityLog<Row extends { id: string }>(
   sync: SyncEngine,
-  { name, path, rowSchema }: ActivityLogDefinition<Row>,
+  { name, path, rowSchema, polling }: ActivityLogDefinition<Row>,
 ): ActivityLog<Row> {
   const schema = z.array(rowSchema);
   const definition = {
@@ -48,7 +50,7 @@ export function createActivityLog<Row extends { id: string }>(
   const recent = sync.addCollection<Row[]>({
     ...definition,
     name: `${name}.recent`,
-    polling: 'telemetry',
+    polling,
     getPath: now => `${path}?from=${toIsoString(getPastMidnightMs(now, 1))}`,
   });
   // Both parts hold yesterday. Otherwise a day would be missing after midnight,

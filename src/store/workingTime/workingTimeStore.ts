@@ -89,6 +89,7 @@ export function createWorkingTimeStore(
       name: 'tachoActivities',
       path: '/tacho/activities',
       rowSchema: tachoActivitySchema,
+      polling: 'telemetry',
     }),
     tripSheets,
     warningTimes: sync.addStoredValue({
