@@ -129,6 +129,27 @@ describe('reorderStops', () => {
     );
   });
 
+  it.each([
+    [
+      'only of the legs that change',
+      ['b', 'a', 'c', 'd'],
+      [null, null, null, 60],
+    ],
+    [
+      'of no leg when the order is unchanged',
+      ['a', 'b', 'c', 'd'],
+      [60, 60, 60, 60],
+    ],
+  ])('clears the planned time %s', (_name, stopIds, expected) => {
+    const stops = ['a', 'b', 'c', 'd'].map((id, seq) =>
+      buildStop({ id, seq, plannedDriveMin: 60 }),
+    );
+
+    expect(
+      reorderStops(stops, stopIds).map(stop => stop.plannedDriveMin),
+    ).toEqual(expected);
+  });
+
   it('does not move a finished stop', () => {
     expect(
       getOrder([{ id: 'a', status: 'done' }, { id: 'b' }], ['b', 'a']),

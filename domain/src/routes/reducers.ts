@@ -90,10 +90,11 @@ export function applyStopTaskUpdate(
 /**
  * Redistributes the `seq` values of the pending stops in `stopIds`, in that
  * order. Other stops keep theirs and unknown ids are ignored, so the order
- * still applies after dispatch has added or removed stops.
+ * still applies after dispatch has added or removed stops. A stop that gets
+ * another predecessor loses `plannedDriveMin`, which described its old leg.
  */
 export function reorderStops<
-  OrderedStop extends Pick<Stop, 'id' | 'seq' | 'status'>,
+  OrderedStop extends Pick<Stop, 'id' | 'seq' | 'status' | 'plannedDriveMin'>,
 >(stops: OrderedStop[], stopIds: string[]): OrderedStop[] {
   const pendingStops = new Map(
     stops
@@ -105,9 +106,25 @@ export function reorderStops<
   const seqById = new Map(
     movedStops.map((stop, index) => [stop.id, sortedSeqs[index]]),
   );
-  return stops
-    .map(stop => ({ ...stop, seq: seqById.get(stop.id) ?? stop.seq }))
-    .sort((a, b) => a.seq - b.seq);
+  const previousOrder = sortBySeq(stops);
+  const predecessorIds = new Map(
+    previousOrder.map((stop, index) => [stop.id, previousOrder[index - 1]?.id]),
+  );
+  const newOrder = sortBySeq(
+    stops.map(stop => ({ ...stop, seq: seqById.get(stop.id) ?? stop.seq })),
+  );
+  return newOrder.map((stop, index) =>
+    stop.status === 'pending' &&
+    newOrder[index - 1]?.id !== predecessorIds.get(stop.id)
+      ? { ...stop, plannedDriveMin: null }
+      : stop,
+  );
+}
+
+function sortBySeq<OrderedStop extends Pick<Stop, 'seq'>>(
+  stops: OrderedStop[],
+): OrderedStop[] {
+  return [...stops].sort((a, b) => a.seq - b.seq);
 }
 
 function hasStop(route: Route, stopId: string): boolean {

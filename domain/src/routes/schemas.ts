@@ -12,7 +12,7 @@ import {
   stopScanSchema,
 } from '../proof/schemas';
 
-export const MAX_SKIP_REASON_LENGTH = 500;
+const MAX_SKIP_REASON_LENGTH = 500;
 const MAX_REORDERED_STOP_COUNT = 1_000;
 
 const stopTaskSchema = z.object({

@@ -13,10 +13,15 @@ const STOP_POSITION = { lat: 49, lon: 11 };
 const TRUCK_POSITION = { lat: 50, lon: 11 };
 
 /** By default the previous stop is left at the end of `steps`. */
-function estimateAfter(
+function estimateArrivalAfter(
   steps,
   stop,
-  { previousStop = {}, position = null, coDriverSteps = null } = {},
+  {
+    previousStop = {},
+    laterStops = [],
+    position = null,
+    coDriverSteps = null,
+  } = {},
 ) {
   const isCrew = coDriverSteps !== null;
   const status = buildDriverStatus(steps, { isCrew });
@@ -26,6 +31,7 @@ function estimateAfter(
       stops: [
         { status: 'done', doneAt: toIsoString(nowMs), ...previousStop },
         { ...STOP_POSITION, ...stop },
+        ...laterStops,
       ],
     }),
     position,
@@ -110,7 +116,7 @@ it.each([
     60 + 60,
   ],
 ])('adds %s', (_name, steps, plannedDriveMin, expectedMin) => {
-  expect(estimateAfter(steps, { plannedDriveMin })).toMatchObject({
+  expect(estimateArrivalAfter(steps, { plannedDriveMin })).toMatchObject({
     travelMin: expectedMin,
     restMin: expectedMin - plannedDriveMin,
   });
@@ -120,8 +126,11 @@ describe('a crew', () => {
   it('takes turns without a stop', () => {
     const options = { coDriverSteps: [['availability', 200]] };
     expect(
-      estimateAfter([['driving', 200]], { plannedDriveMin: 700 }, options)
-        .travelMin,
+      estimateArrivalAfter(
+        [['driving', 200]],
+        { plannedDriveMin: 700 },
+        options,
+      ).travelMin,
     ).toBe(700);
   });
 
@@ -134,7 +143,7 @@ describe('a crew', () => {
       ],
     };
     expect(
-      estimateAfter(
+      estimateArrivalAfter(
         [
           ['availability', 100],
           ['driving', 20],
@@ -174,7 +183,7 @@ describe('the driving time', () => {
     ],
   ])('%s', (_name, plannedDriveMin, previousStop, expectedMin) => {
     expect(
-      estimateAfter(
+      estimateArrivalAfter(
         STEPS,
         { plannedDriveMin },
         { previousStop, position: TRUCK_POSITION },
@@ -185,7 +194,8 @@ describe('the driving time', () => {
   it('runs from the previous stop when nothing is recorded', () => {
     const previousStop = { doneAt: addMinutes(MONDAY, -30) };
     expect(
-      estimateAfter([], { plannedDriveMin: 100 }, { previousStop }).travelMin,
+      estimateArrivalAfter([], { plannedDriveMin: 100 }, { previousStop })
+        .travelMin,
     ).toBe(70);
   });
 });
@@ -195,7 +205,7 @@ it.each([
   ['once arrived', { status: 'arrived', plannedDriveMin: 60 }, TRUCK_POSITION],
   ['for a stop at 0, 0', { lat: 0, lon: 0 }, TRUCK_POSITION],
 ])('gives no estimate %s', (_name, stop, position) => {
-  expect(estimateAfter([], stop, { position })).toBeNull();
+  expect(estimateArrivalAfter([], stop, { position })).toBeNull();
 });
 
 it.each([
@@ -210,10 +220,28 @@ it.each([
       plannedDriveMin: 60,
       windowTo: addMinutes(MONDAY, closingMin),
     };
-    expect(estimateAfter([], stop)).toMatchObject({ punctuality, lateMin });
+    expect(estimateArrivalAfter([], stop)).toMatchObject({
+      punctuality,
+      lateMin,
+    });
   },
 );
 
 it('does not rate a stop without a window', () => {
-  expect(estimateAfter([], { plannedDriveMin: 60 }).punctuality).toBeNull();
+  expect(
+    estimateArrivalAfter([], { plannedDriveMin: 60 }).punctuality,
+  ).toBeNull();
+});
+
+it('ignores the plan after a later stop was visited out of order', () => {
+  expect(
+    estimateArrivalAfter(
+      [['driving', 60]],
+      { plannedDriveMin: 100 },
+      {
+        previousStop: { doneAt: MONDAY },
+        laterStops: [{ status: 'done', doneAt: addMinutes(MONDAY, 50) }],
+      },
+    ),
+  ).toBeNull();
 });

@@ -22,7 +22,7 @@ const MEAN_SPEED_METRES_PER_HOUR = 70_000;
 /** An arrival this close to the end of the window is tight. */
 const TIGHT_MARGIN_MS = 15 * MINUTE_MS;
 
-export interface ArrivalEstimateInput {
+interface ArrivalEstimateInput {
   route: Route;
   position: Position | null;
   status: DriverStatus;
@@ -108,14 +108,23 @@ function getPlannedRemainderMs(
 }
 
 /**
- * Returns the departure from the preceding stop, or null when the truck was never
- * there. The first leg starts at `updatedAt`, which starting the route sets.
+ * Returns the departure from the preceding stop, or null when the truck comes from
+ * elsewhere. The first leg starts at `updatedAt`, which starting the route sets.
  */
 function findLegStart(route: Route, stop: Stop): string | null {
+  const lastDeparture = route.stops
+    .flatMap(other => getDeparture(other) ?? [])
+    .sort()
+    .at(-1);
   const previousStop = route.stops[route.stops.indexOf(stop) - 1];
   if (!previousStop) {
-    return route.updatedAt;
+    return lastDeparture ? null : route.updatedAt;
   }
-  const { arrivedAt, doneAt, skippedAt } = previousStop;
+  const departure = getDeparture(previousStop);
+  return departure === lastDeparture ? departure : null;
+}
+
+/** Returns null for a stop that the truck has not left, or never reached. */
+function getDeparture({ arrivedAt, doneAt, skippedAt }: Stop): string | null {
   return doneAt ?? (arrivedAt && skippedAt);
 }
