@@ -1,4 +1,7 @@
-import { calculateDriverStatus } from '@kilopost/domain';
+import {
+  calculateDriverStatus,
+  calculateDrivingLimits,
+} from '@kilopost/domain';
 import { buildActivities, buildTaps, type Step } from './workingTime';
 
 export const MONDAY = '2027-01-04T06:00:00.000Z';
@@ -12,6 +15,11 @@ export const FULL_DRIVING_SHIFT: Step[] = [
 ];
 /** 24 hours with 9 hours of driving. */
 export const FULL_DRIVING_DAY: Step[] = [...FULL_DRIVING_SHIFT, ['rest', 855]];
+/** 24 hours with 13 hours of other work. */
+export const FULL_WORK_DAY: Step[] = [
+  ['other_work', 13 * HOUR_MIN],
+  ['rest', 11 * HOUR_MIN],
+];
 /** 24 hours without work, and with a regular daily rest. */
 export const STANDBY_DAY: Step[] = [
   ['availability', 13 * HOUR_MIN],
@@ -35,5 +43,16 @@ export function buildDriverStatus(steps: Step[], { isCrew = false } = {}) {
     tachoActivities: [],
     now,
     crewSince: isCrew ? MONDAY : null,
+  });
+}
+
+export function calculateLimitsAfter(
+  steps: Step[],
+  multiManning = false,
+  start = MONDAY,
+) {
+  return calculateDrivingLimits({
+    ...buildActivities(start, steps),
+    multiManning,
   });
 }

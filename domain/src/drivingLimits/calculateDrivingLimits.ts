@@ -13,7 +13,7 @@ import { parseActivities, type Activity } from './parseActivities';
 import { buildTimeline } from './timeline';
 import { getWeekStartMs, WEEK_MS } from './weeks';
 
-export interface DrivingLimitsInput {
+interface DrivingLimitsInput {
   /** One driver's activities, in any order. */
   activities: Activity[];
   now: string;

@@ -33,7 +33,7 @@ export type DeadlineReason =
   | 'weeklyRest';
 
 /** These deadlines are fixed times, so a break does not postpone them. */
-const FIXED_TIME_REASONS: DeadlineReason[] = [
+export const FIXED_TIME_REASONS: DeadlineReason[] = [
   'dailyRest',
   'shortDailyRest',
   'weeklyRest',

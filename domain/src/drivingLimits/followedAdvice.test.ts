@@ -40,7 +40,7 @@ function simulateDriver(plan, startMs, { overrunMs = 0 } = {}) {
 
   const getRules = () => evaluateRules(buildTimeline(periods, nowMs), false);
 
-  function recordUntil(activity, endMs) {
+  function recordActivityUntil(activity, endMs) {
     if (endMs > nowMs) {
       periods = joinPeriods([...periods, { activity, startMs: nowMs, endMs }]);
       nowMs = endMs;
@@ -48,7 +48,7 @@ function simulateDriver(plan, startMs, { overrunMs = 0 } = {}) {
   }
 
   // A plan's leading rest would otherwise be part of the weekly rest that precedes the data.
-  recordUntil('other_work', startMs + MINUTE_MS);
+  recordActivityUntil('other_work', startMs + MINUTE_MS);
   for (let index = 0; nowMs < startMs + SIMULATED_DURATION_MS; index += 1) {
     const [activity, durationMin] = plan[index % plan.length];
     const plannedEndMs = nowMs + durationMin * MINUTE_MS;
@@ -56,9 +56,9 @@ function simulateDriver(plan, startMs, { overrunMs = 0 } = {}) {
       activity === 'rest'
         ? plannedEndMs
         : findFirstDeadline(getRules()).dueAtMs + overrunMs;
-    recordUntil(activity, Math.min(plannedEndMs, stopMs));
+    recordActivityUntil(activity, Math.min(plannedEndMs, stopMs));
     if (nowMs === stopMs) {
-      recordUntil(
+      recordActivityUntil(
         'rest',
         calculateRestProgress(getRules()).departureAtMs ?? nowMs + MINUTE_MS,
       );

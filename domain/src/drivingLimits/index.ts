@@ -1,9 +1,11 @@
-export * from './adviceAlerts';
+export * from './breakEndAlert';
 export * from './calculateDrivingLimits';
 export * from './deadlines';
+export * from './deadlineWarnings';
 export * from './driverStatus';
 export * from './legalLimits';
 export * from './planDrive';
+export * from './remainingDriving';
 export * from './restProgress';
 export * from './warnings';
 export { getWeekStartMs } from './weeks';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../common';
-import { findFirstDeadline } from './deadlines';
+import { findFirstDeadline, PARKING_MARGIN_MS } from './deadlines';
 import {
   findEarliestDepartureMs,
   getShortestDailyRestMs,
@@ -40,6 +40,8 @@ export interface RestProgress {
   departureAtMs: number | null;
   /** The end of the break that the driver needs. Null when none is needed, or when driving cannot follow it. */
   breakEndMs: number | null;
+  /** Whether a deadline was at most 30 minutes away when the rest began. */
+  wasStopDue: boolean;
 }
 
 export interface RestShortfall {
@@ -52,13 +54,16 @@ export function calculateRestProgress(rules: RuleStates): RestProgress {
   const { nowMs } = rules.timeline;
   const rest = buildRunningRest(rules);
   const departureAtMs = findEarliestDepartureMs(rest, nowMs);
+  const startMs = rest.startRules.timeline.nowMs;
   return {
-    startMs: rest.startRules.timeline.nowMs,
+    startMs,
     thresholds: [...listBreakThresholds(rest), ...listRestThresholds(rest)]
       .filter(({ reachedAtMs }) => reachedAtMs > nowMs)
       .sort((a, b) => a.reachedAtMs - b.reachedAtMs),
     departureAtMs: departureAtMs > nowMs ? departureAtMs : null,
     breakEndMs: findNeededBreakEndMs(rest),
+    wasStopDue:
+      findFirstDeadline(rest.startRules).dueAtMs - startMs <= PARKING_MARGIN_MS,
   };
 }
 

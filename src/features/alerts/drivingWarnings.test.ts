@@ -7,7 +7,7 @@ import { TEST_NOW } from '../../../test/support/testSetup';
 const SATURDAY_EVENING = '2027-01-09T18:00:00.000Z';
 const BREAK_END_PHRASE = 'Break finished. You may drive again.';
 
-function startAfter(steps, now = TEST_NOW) {
+function startAppAfter(steps, now = TEST_NOW) {
   return renderApp({ now, tables: { stateEntries: buildTaps(now, steps) } });
 }
 
@@ -43,26 +43,26 @@ describe('the warning ahead of a deadline', () => {
     ],
     ['Break from work due in 30 minutes', [['other_work', 329]]],
   ])('says "%s" once', async (title, steps) => {
-    const { device } = await startAfter(steps, SATURDAY_EVENING);
+    const { device } = await startAppAfter(steps, SATURDAY_EVENING);
     await advanceTime(5 * MINUTE_MS);
     expect(device.speaker.phrases).toEqual([`${title}. Plan where to stop.`]);
   });
 
   it('says so when the deadline has already passed', async () => {
-    const { device } = await startAfter([['availability', 901]]);
+    const { device } = await startAppAfter([['availability', 901]]);
     expect(device.speaker.phrases).toEqual([
       'Daily rest due now. Plan where to stop.',
     ]);
   });
 
   it('is not repeated after a restart', async () => {
-    const { device, restartApp } = await startAfter([['availability', 755]]);
+    const { device, restartApp } = await startAppAfter([['availability', 755]]);
     await restartApp();
     expect(device.speaker.phrases).toHaveLength(1);
   });
 
   it('is scheduled as a system notification', async () => {
-    const { device } = await startAfter([['driving', 60]]);
+    const { device } = await startAppAfter([['driving', 60]]);
     expect(
       device.notifications.scheduled.get('drivingWarning:dailyDriving'),
     ).toMatchObject({
@@ -91,13 +91,13 @@ describe('a finished break', () => {
       ],
     ],
   ])('is announced once after %s', async (_name, steps) => {
-    const { device } = await startAfter(steps);
+    const { device } = await startAppAfter(steps);
     await advanceTime(5 * MINUTE_MS);
     expect(device.speaker.phrases).toEqual([BREAK_END_PHRASE]);
   });
 
   it('is not announced again after a restart', async () => {
-    const { device, restartApp } = await startAfter([
+    const { device, restartApp } = await startAppAfter([
       ['driving', 240],
       ['rest', 45],
     ]);
@@ -112,7 +112,7 @@ it.each([
   ['9 hours', 539],
   ['11 hours', 659],
 ])('stays silent when a daily rest passes %s', async (_name, restMin) => {
-  const { device } = await startAfter([
+  const { device } = await startAppAfter([
     ...FULL_DRIVING_SHIFT,
     ['rest', restMin],
   ]);

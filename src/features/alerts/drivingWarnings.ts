@@ -42,18 +42,20 @@ const DEADLINE_TEXT_KEYS = {
   weeklyRest: 'weeklyRest',
 } as const satisfies Record<WarnedDeadlineReason, string>;
 
+export const BREAK_END_ALERT: DrivingWarning = {
+  kind: 'breakEnd',
+  getState: getBreakEndAlertState,
+  buildTexts: t => ({
+    title: t('advice.rest.finishedTitle'),
+    text: t('advice.rest.finishedText'),
+  }),
+};
+
 /** Everything that is announced about a driver's hours. */
 export const DRIVING_WARNINGS: DrivingWarning[] = [
   ...DRIVING_WARNING_KINDS.map(createLimitWarning),
   ...WARNED_DEADLINE_REASONS.map(createDeadlineWarning),
-  {
-    kind: 'breakEnd',
-    getState: getBreakEndAlertState,
-    buildTexts: t => ({
-      title: t('advice.rest.finishedTitle'),
-      text: t('advice.rest.finishedText'),
-    }),
-  },
+  BREAK_END_ALERT,
 ];
 
 export function buildWarningAnnouncement(

@@ -19,12 +19,12 @@ const EIGHT_HOURS = [
   ['rest', 45],
 ];
 
-function startAfter(steps, now = TEST_NOW) {
+function startAppAfter(steps, now = TEST_NOW) {
   return renderApp({ now, tables: { stateEntries: buildTaps(now, steps) } });
 }
 
 it('speaks the break warning once, and does not count availability as a break', async () => {
-  const { device } = await startAfter([
+  const { device } = await startAppAfter([
     ['driving', 150],
     ['availability', 50],
     ['driving', 104],
@@ -35,7 +35,7 @@ it('speaks the break warning once, and does not count availability as a break', 
 });
 
 it('speaks when 9 hours of daily driving are reached', async () => {
-  const { device } = await startAfter([...EIGHT_HOURS, ['driving', 59]]);
+  const { device } = await startAppAfter([...EIGHT_HOURS, ['driving', 59]]);
   await advanceTime(10 * MINUTE_MS);
   expect(device.speaker.phrases).toEqual([expect.stringContaining('9 hours')]);
 });
@@ -44,7 +44,7 @@ it('speaks when 56 hours of weekly driving are reached', async () => {
   const sixDays = Array(6)
     .fill([...EIGHT_HOURS, ['driving', 60], ['rest', 660]])
     .flat();
-  const { device } = await startAfter(
+  const { device } = await startAppAfter(
     [...sixDays, ['driving', 119]],
     '2027-01-09T18:00:00.000Z',
   );
@@ -53,28 +53,28 @@ it('speaks when 56 hours of weekly driving are reached', async () => {
 });
 
 it('speaks offline', async () => {
-  const { device, setConnected } = await startAfter([['driving', 254]]);
+  const { device, setConnected } = await startAppAfter([['driving', 254]]);
   await setConnected(false);
   await advanceTime(MINUTE_MS);
   expect(device.speaker.phrases).toEqual([BREAK_PHRASE]);
 });
 
 it('states the real remaining time when the crossing is noticed late', async () => {
-  const { device } = await startAfter([['driving', 266]]);
+  const { device } = await startAppAfter([['driving', 266]]);
   expect(device.speaker.phrases).toEqual([
     expect.stringContaining('Break due in 4 minutes'),
   ]);
 });
 
 it('does not repeat a warning after a restart', async () => {
-  const { device, restartApp } = await startAfter([['driving', 255]]);
+  const { device, restartApp } = await startAppAfter([['driving', 255]]);
   await restartApp();
   await advanceTime(2 * MINUTE_MS);
   expect(device.speaker.phrases).toEqual([BREAK_PHRASE]);
 });
 
 it('warns again after a break', async () => {
-  const { device, getStores } = await startAfter([['driving', 255]]);
+  const { device, getStores } = await startAppAfter([['driving', 255]]);
   await runAndSettle(() => getStores().workingTime.changeState('rest'));
   await advanceTime(45 * MINUTE_MS);
   await runAndSettle(() => getStores().workingTime.changeState('driving'));
@@ -103,7 +103,7 @@ it('does not warn from a stale cache when the tachograph has recorded a break', 
 
 describe('system notifications', () => {
   it('are scheduled just after the crossing while driving', async () => {
-    const { device } = await startAfter([['driving', 200]]);
+    const { device } = await startAppAfter([['driving', 200]]);
     expect(
       device.notifications.scheduled.get('drivingWarning:break'),
     ).toMatchObject({
@@ -113,7 +113,7 @@ describe('system notifications', () => {
   });
 
   it('move when a manual record changes the driving time', async () => {
-    const { device, getStores } = await startAfter([['driving', 200]]);
+    const { device, getStores } = await startAppAfter([['driving', 200]]);
     const { timestamp } = device.notifications.scheduled.get(
       'drivingWarning:daily',
     );
@@ -130,7 +130,7 @@ describe('system notifications', () => {
   });
 
   it('are replaced by that of the finished break when a rest starts', async () => {
-    const { device, getStores } = await startAfter([['driving', 200]]);
+    const { device, getStores } = await startAppAfter([['driving', 200]]);
     await runAndSettle(() => getStores().workingTime.changeState('rest'));
     expect([...device.notifications.scheduled.keys()]).toEqual([
       'drivingWarning:breakEnd',
@@ -138,7 +138,7 @@ describe('system notifications', () => {
   });
 
   it('are cancelled when the running app speaks the warning', async () => {
-    const { device } = await startAfter([['driving', 254]]);
+    const { device } = await startAppAfter([['driving', 254]]);
     await advanceTime(MINUTE_MS);
     expect(device.notifications.scheduled.has('drivingWarning:break')).toBe(
       false,

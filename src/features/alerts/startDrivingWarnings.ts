@@ -1,7 +1,13 @@
-import { MINUTE_MS, SECOND_MS, toIsoString } from '@kilopost/domain';
+import {
+  MINUTE_MS,
+  SECOND_MS,
+  toIsoString,
+  type DrivingWarningState,
+} from '@kilopost/domain';
 import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { AppStores } from '../../store/createAppStores';
 import {
+  BREAK_END_ALERT,
   buildWarningAnnouncement,
   DRIVING_WARNINGS,
   type DrivingWarning,
@@ -14,6 +20,7 @@ const REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 /** Speaks each of the active driver's warnings once, and schedules them for when the app is suspended. */
 export function startDrivingWarnings({
   announcer,
+  breakAlert,
   driverStatus,
   i18n,
   sync,
@@ -58,7 +65,11 @@ export function startDrivingWarnings({
     for (const warning of DRIVING_WARNINGS) {
       const key = `${sync.sessions.getActiveDriverId()}:${warning.kind}`;
       const announcedAtMs = warningTimes.getValue()[key];
-      const state = warning.getState(status, announcedAtMs);
+      const isMuted =
+        warning === BREAK_END_ALERT && !breakAlert.isAlertOn(status);
+      const state: DrivingWarningState = isMuted
+        ? { status: 'idle' }
+        : warning.getState(status, announcedAtMs);
       const dueAtMs = state.status === 'upcoming' ? state.dueAtMs : Infinity;
       scheduleWarning(warning, dueAtMs);
       nextCheckMs = Math.min(nextCheckMs, dueAtMs);
@@ -108,9 +119,8 @@ export function startDrivingWarnings({
   }
 
   const subscriptions = [
-    stateLog.store.subscribe(checkWarnings),
-    tachoLog.store.subscribe(checkWarnings),
-    sync.sessions.onCrewChange(checkWarnings),
+    driverStatus.onInputChange(checkWarnings),
+    breakAlert.choices.store.subscribe(checkWarnings),
     // The device's clock and the alarm permission can change while the app is in the background.
     sync.services.lifecycle.onChange(rescheduleWarnings),
   ];

@@ -6,6 +6,7 @@ import {
   type DriverStatusInput,
 } from '@kilopost/domain';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { Unsubscribe } from '../../shared/utils/emitter';
 import type { SyncEngine } from '../../sync/SyncEngine';
 import type { CrewStore } from '../crewStore';
 import type { WorkingTimeStore } from './workingTimeStore';
@@ -19,6 +20,8 @@ export interface DriverStatusStore {
   getRecentStatus: () => DriverStatus;
   /** Returns the limits of the other signed-in driver at `timeMs`, or null without one. */
   calculateCoDriverStatus: (timeMs: number) => DriverStatus | null;
+  /** Fires when a log or the crew changes. */
+  onInputChange: (listener: () => void) => Unsubscribe;
 }
 
 export function createDriverStatusStore(
@@ -64,5 +67,19 @@ export function createDriverStatusStore(
       : null;
   }
 
-  return { calculateStatus, getRecentStatus, calculateCoDriverStatus };
+  function onInputChange(listener: () => void): Unsubscribe {
+    const subscriptions = [
+      stateLog.store.subscribe(listener),
+      tachoLog.store.subscribe(listener),
+      sessions.onCrewChange(listener),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }
+
+  return {
+    calculateStatus,
+    getRecentStatus,
+    calculateCoDriverStatus,
+    onInputChange,
+  };
 }

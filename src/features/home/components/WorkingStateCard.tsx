@@ -1,4 +1,5 @@
 import {
+  calculateRemainingDriving,
   findPeriodAt,
   joinPeriods,
   toIsoString,
@@ -39,6 +40,9 @@ export function WorkingStateCard({
   const formatter = useFormatter();
   const now = useNow();
   const period = findPeriodAt(joinPeriods(useStatePeriods()), Date.parse(now));
+  const remainingDriving = status
+    ? calculateRemainingDriving(status)
+    : undefined;
   const tone = period && STATE_TONES[period.activity];
   const title = period
     ? t(`workingState.states.${period.activity}`)
@@ -73,16 +77,20 @@ export function WorkingStateCard({
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       <Touchable
-        label={describeLimits(t, formatter, status?.limits)}
+        label={describeLimits(t, formatter, remainingDriving)}
         onPress={() => navigation.navigate('Tachograph')}
       >
-        <LimitRings limits={status?.limits} />
+        <LimitRings remainingDriving={remainingDriving} />
       </Touchable>
       {status && (
         <View>
           <DrivingAdvice status={status} isCentered />
           {!status.hasFreshTachoData && (
-            <AppText variant="caption" color="textSecondary" isCentered>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              isCentered={!status.restProgress}
+            >
               {describeDataSource(t, formatter, status)}
             </AppText>
           )}

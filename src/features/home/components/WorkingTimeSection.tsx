@@ -55,6 +55,7 @@ function TodayChartCard({ status }: { status: DriverStatus }): ReactElement {
         day={day}
         timeZone={timeZone}
         nowMs={nowMs}
+        isCompact
       />
     </Card>
   );

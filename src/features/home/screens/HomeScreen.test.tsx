@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildRoute } from '../../../../test/builders/routes';
-import { pressControl, renderApp } from '../../../../test/support/renderApp';
+import { buildTaps } from '../../../../test/builders/workingTime';
+import {
+  pressControl,
+  renderApp,
+  setWindowSize,
+} from '../../../../test/support/renderApp';
+import { TEST_NOW } from '../../../../test/support/testSetup';
 
 it('shows the next stop from the cache after an offline restart', async () => {
   const route = buildRoute({
@@ -31,4 +37,27 @@ it('says when the driver has no vehicle', async () => {
   await renderApp({ tables: { vehicle: null } });
 
   expect(screen.getByText('No vehicle assigned')).toBeOnTheScreen();
+});
+
+it('keeps the confirmation of Done open through a rotation', async () => {
+  const route = buildRoute({
+    status: 'active',
+    stops: [{ status: 'arrived' }],
+  });
+  await renderApp({ tables: { routes: [route] } });
+  await pressControl('Done');
+
+  setWindowSize({ width: 844, height: 390 });
+
+  expect(screen.getByRole('button', { name: 'Finish stop' })).toBeOnTheScreen();
+});
+
+it("limits today's ring to the deadline of the daily rest", async () => {
+  await renderApp({
+    tables: { stateEntries: buildTaps(TEST_NOW, [['availability', 740]]) },
+  });
+
+  expect(
+    screen.getByRole('button', { name: /, 40 min today,/ }),
+  ).toBeOnTheScreen();
 });

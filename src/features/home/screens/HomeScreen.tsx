@@ -53,27 +53,24 @@ export function HomeScreen(): ReactElement {
       <TemperatureAlarmBanners />
       <CrewExpiryBanner />
       <DraftBanners />
-      {isWide ? (
-        <View style={styles.columns}>
-          <View style={styles.narrowColumn}>
-            <WorkingTimeSection />
-            <HomeTiles />
-          </View>
-          <View style={styles.wideColumn}>{routeSection}</View>
-        </View>
-      ) : (
-        <>
+      {/* Both layouts share one tree, so that a rotation keeps an open sheet. */}
+      <View style={isWide ? styles.columns : styles.stack}>
+        <View style={[styles.stack, isWide && styles.narrowColumn]}>
           <WorkingTimeSection />
+          {isWide && <HomeTiles />}
+        </View>
+        <View style={[styles.stack, isWide && styles.wideColumn]}>
           {routeSection}
-          <HomeTiles />
-        </>
-      )}
+          {!isWide && <HomeTiles />}
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.lg },
-  narrowColumn: { flex: 5, gap: SPACING.md },
-  wideColumn: { flex: 6, gap: SPACING.md },
+  stack: { gap: SPACING.md },
+  narrowColumn: { flex: 5 },
+  wideColumn: { flex: 6 },
 });

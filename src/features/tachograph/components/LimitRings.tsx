@@ -5,8 +5,8 @@ import {
   MAX_CONTINUOUS_DRIVING_MS,
   MAX_DAILY_DRIVING_MS,
   MAX_WEEKLY_DRIVING_MS,
-  type DrivingLimits,
   type DrivingWarningKind,
+  type RemainingDriving,
 } from '@kilopost/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -32,17 +32,17 @@ const CIRCLE = {
   fill: 'none',
 };
 
-const RINGS = {
-  break: { field: 'timeUntilBreakMin', limitMs: MAX_CONTINUOUS_DRIVING_MS },
-  daily: { field: 'dailyRemainingMin', limitMs: MAX_DAILY_DRIVING_MS },
-  weekly: { field: 'weeklyRemainingMin', limitMs: MAX_WEEKLY_DRIVING_MS },
-} as const;
+const LIMITS_MS: Record<DrivingWarningKind, number> = {
+  break: MAX_CONTINUOUS_DRIVING_MS,
+  daily: MAX_DAILY_DRIVING_MS,
+  weekly: MAX_WEEKLY_DRIVING_MS,
+};
 
-/** The driving time left until the break, today and this week. Without `limits` they show dashes. */
+/** The driving time left until the break, today and this week. Without `remainingDriving` they show dashes. */
 export function LimitRings({
-  limits,
+  remainingDriving,
 }: {
-  limits: DrivingLimits | undefined;
+  remainingDriving: RemainingDriving | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -50,14 +50,14 @@ export function LimitRings({
     <View
       accessible
       role="img"
-      aria-label={describeLimits(t, formatter, limits)}
+      aria-label={describeLimits(t, formatter, remainingDriving)}
       style={styles.row}
     >
       {DRIVING_WARNING_KINDS.map(kind => (
         <LimitRing
           key={kind}
           kind={kind}
-          remainingMin={limits?.[RINGS[kind].field]}
+          remainingMin={remainingDriving?.[kind]}
         />
       ))}
     </View>
@@ -67,15 +67,15 @@ export function LimitRings({
 export function describeLimits(
   t: TFunction,
   formatter: Formatter,
-  limits: DrivingLimits | undefined,
+  remainingDriving: RemainingDriving | undefined,
 ): string {
-  if (!limits) {
+  if (!remainingDriving) {
     return t('tachograph.rings.unknown');
   }
   return t('tachograph.rings.summary', {
-    untilBreak: formatter.formatDuration(limits.timeUntilBreakMin),
-    daily: formatter.formatDuration(limits.dailyRemainingMin),
-    weekly: formatter.formatDuration(limits.weeklyRemainingMin),
+    untilBreak: formatter.formatDuration(remainingDriving.break),
+    daily: formatter.formatDuration(remainingDriving.daily),
+    weekly: formatter.formatDuration(remainingDriving.weekly),
   });
 }
 
@@ -91,7 +91,7 @@ function LimitRing({
   const formatter = useFormatter();
   const level = getLimitLevel(kind, remainingMin ?? Infinity);
   const tone = LIMIT_TONES[level];
-  const fraction = (remainingMin ?? 0) / floorToMinutes(RINGS[kind].limitMs);
+  const fraction = (remainingMin ?? 0) / floorToMinutes(LIMITS_MS[kind]);
   return (
     <View style={styles.column}>
       <View style={styles.ring}>

@@ -1,3 +1,4 @@
+import { calculateRemainingDriving } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
@@ -75,7 +76,9 @@ export function TachographScreen(): ReactElement {
         primary={
           <>
             <Card>
-              <LimitRings limits={status.limits} />
+              <LimitRings
+                remainingDriving={calculateRemainingDriving(status)}
+              />
             </Card>
             {log.data.length > 0 ? (
               <TachographDayCard />

@@ -15,14 +15,16 @@ import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { SPACING } from '../../../shared/theme';
 import { STATE_ICONS, STATE_TONES } from '../../../shared/theme/workingStates';
 import { getTimeOffset } from '../chartScale';
-import { ChartLanes, LANE_HEIGHT, type ChartMarks } from './ChartLanes';
+import { ChartLanes, type ChartMarks } from './ChartLanes';
 
 const AXIS_HOURS = [0, 4, 8, 12, 16, 20, 24];
 const AXIS_LABEL_WIDTH = 32;
+const LANE_HEIGHTS = { regular: 30, compact: 24 };
 
 interface ActivityChartProps extends ChartMarks {
   day: string;
   timeZone: string;
+  isCompact?: boolean;
   onSelectTime?: (timeMs: number) => void;
 }
 
@@ -30,6 +32,7 @@ interface ActivityChartProps extends ChartMarks {
 export function ActivityChart({
   day,
   timeZone,
+  isCompact,
   onSelectTime,
   ...marks
 }: ActivityChartProps): ReactElement {
@@ -37,6 +40,7 @@ export function ActivityChart({
   const formatter = useFormatter();
   const plotWidth = useRef(1);
   const pressX = useRef(0);
+  const laneHeight = isCompact ? LANE_HEIGHTS.compact : LANE_HEIGHTS.regular;
   const daySpan = getDaySpan(day, timeZone);
   const ticks = AXIS_HOURS.map(hour => ({
     hour,
@@ -54,7 +58,7 @@ export function ActivityChart({
     <View style={styles.chart}>
       <View>
         {WORKING_STATES.map(state => (
-          <View key={state} style={styles.laneIcon}>
+          <View key={state} style={[styles.laneIcon, { height: laneHeight }]}>
             <Icon
               name={STATE_ICONS[state]}
               color={STATE_TONES[state]}
@@ -68,6 +72,7 @@ export function ActivityChart({
           <ChartLanes
             {...marks}
             daySpan={daySpan}
+            laneHeight={laneHeight}
             gridTimesMs={ticks.map(tick => tick.timeMs)}
           />
         </View>
@@ -113,7 +118,7 @@ export function ActivityChart({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACING.md, paddingRight: SPACING.sm },
-  laneIcon: { height: LANE_HEIGHT, justifyContent: 'center' },
+  laneIcon: { justifyContent: 'center' },
   plot: { flex: 1 },
   axis: { height: SPACING.xl },
   axisLabel: {

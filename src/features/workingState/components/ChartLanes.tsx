@@ -11,9 +11,7 @@ import { useTheme } from '../../../shared/theme';
 import { STATE_TONES } from '../../../shared/theme/workingStates';
 import { getBarBounds, getTimeOffset } from '../chartScale';
 
-export const LANE_HEIGHT = 30;
-const BAR_HEIGHT = 24;
-const CHART_HEIGHT = LANE_HEIGHT * WORKING_STATES.length;
+const LANE_PADDING = 3;
 
 export interface ChartMarks {
   /** Inside the day, and closed. */
@@ -27,6 +25,7 @@ export interface ChartMarks {
 interface ChartLanesProps extends ChartMarks {
   daySpan: TimeSpan;
   gridTimesMs: number[];
+  laneHeight: number;
 }
 
 export function ChartLanes({
@@ -36,16 +35,24 @@ export function ChartLanes({
   nowMs,
   daySpan,
   gridTimesMs,
+  laneHeight,
 }: ChartLanesProps): ReactElement {
   const { colors } = useTheme();
+  const barHeight = laneHeight - 2 * LANE_PADDING;
+  const chartHeight = laneHeight * WORKING_STATES.length;
+
+  function getBarTop(state: WorkingState): number {
+    return WORKING_STATES.indexOf(state) * laneHeight + LANE_PADDING;
+  }
+
   return (
-    <Svg width="100%" height={CHART_HEIGHT}>
+    <Svg width="100%" height={chartHeight}>
       {WORKING_STATES.map(state => (
         <Rect
           key={state}
           y={getBarTop(state)}
           width="100%"
-          height={BAR_HEIGHT}
+          height={barHeight}
           rx={3}
           fill={colors.surfaceRaised}
           opacity={0.6}
@@ -56,7 +63,7 @@ export function ChartLanes({
           key={timeMs}
           x={getTimeOffset(timeMs, daySpan)}
           width={1}
-          height={CHART_HEIGHT}
+          height={chartHeight}
           fill={colors.border}
         />
       ))}
@@ -64,7 +71,7 @@ export function ChartLanes({
         <Rect
           key={gap.startMs}
           {...getBarBounds(gap, daySpan)}
-          height={CHART_HEIGHT}
+          height={chartHeight}
           fill={colors.textSecondary}
           opacity={0.25}
         />
@@ -73,7 +80,7 @@ export function ChartLanes({
         <Rect
           {...getBarBounds(selectedSpan, daySpan)}
           y={0.5}
-          height={CHART_HEIGHT - 1}
+          height={chartHeight - 1}
           rx={2}
           fill={colors.text}
           fillOpacity={0.1}
@@ -85,7 +92,7 @@ export function ChartLanes({
           key={period.startMs}
           {...getBarBounds(period, daySpan)}
           y={getBarTop(period.activity)}
-          height={BAR_HEIGHT}
+          height={barHeight}
           rx={2}
           fill={colors[STATE_TONES[period.activity]]}
         />
@@ -94,16 +101,10 @@ export function ChartLanes({
         <Rect
           x={getTimeOffset(nowMs, daySpan)}
           width={2}
-          height={CHART_HEIGHT}
+          height={chartHeight}
           fill={colors.text}
         />
       )}
     </Svg>
-  );
-}
-
-function getBarTop(state: WorkingState): number {
-  return (
-    WORKING_STATES.indexOf(state) * LANE_HEIGHT + (LANE_HEIGHT - BAR_HEIGHT) / 2
   );
 }

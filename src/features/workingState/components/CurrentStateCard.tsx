@@ -1,4 +1,5 @@
 import {
+  calculateRemainingDriving,
   getLimitLevel,
   toIsoString,
   type Period,
@@ -54,7 +55,7 @@ export function CurrentStateCard({
               (currentPeriod.activity === 'driving' ||
                 status.limits.continuousDrivingMin > 0) && (
                 <BreakChip
-                  timeUntilBreakMin={status.limits.timeUntilBreakMin}
+                  timeUntilBreakMin={calculateRemainingDriving(status).break}
                 />
               )}
           </View>
@@ -66,10 +67,7 @@ export function CurrentStateCard({
         </View>
       )}
       {status?.restProgress ? (
-        <RestProgressView
-          progress={status.restProgress}
-          nowMs={status.rules.timeline.nowMs}
-        />
+        <RestProgressView status={status} />
       ) : (
         <DayStrip periods={todayPeriods} daySpan={todaySpan} />
       )}

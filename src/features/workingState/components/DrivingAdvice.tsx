@@ -21,10 +21,7 @@ export function DrivingAdvice({
     return null;
   }
   return status.restProgress ? (
-    <RestProgressView
-      progress={status.restProgress}
-      nowMs={status.rules.timeline.nowMs}
-    />
+    <RestProgressView status={status} />
   ) : (
     <StopByLine status={status} isCentered={isCentered} />
   );

@@ -2,7 +2,7 @@ import {
   floorToMinutes,
   FULL_BREAK_MS,
   toIsoString,
-  type RestProgress,
+  type DriverStatus,
   type RestThreshold,
 } from '@kilopost/domain';
 import type { ReactElement } from 'react';
@@ -13,17 +13,21 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { SPACING } from '../../../shared/theme';
 import { formatEarliestTime } from '../formatEarliestTime';
+import { BreakAlertButton } from './BreakAlertButton';
 
 /** The next threshold of a running rest, and the earliest legal departure. */
 export function RestProgressView({
-  progress: { thresholds, departureAtMs },
-  nowMs,
+  status,
 }: {
-  progress: RestProgress;
-  nowMs: number;
-}): ReactElement {
+  status: DriverStatus;
+}): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  if (!status.restProgress) {
+    return null;
+  }
+  const { thresholds, departureAtMs, breakEndMs } = status.restProgress;
+  const { nowMs } = status.rules.timeline;
   const now = toIsoString(nowMs);
   const [next] = thresholds;
 
@@ -39,32 +43,38 @@ export function RestProgressView({
   }
 
   return (
-    <View style={styles.progress}>
-      <ProgressBar
-        fraction={next ? 1 - (next.reachedAtMs - nowMs) / next.durationMs : 1}
-        tone="success"
-      />
-      <View style={styles.texts}>
-        <AppText variant="caption" color="textSecondary">
-          {next ? describeThreshold(next) : t('advice.rest.complete')}
-        </AppText>
-        <AppText
-          variant="captionStrong"
-          color={departureAtMs === null ? 'success' : 'text'}
-        >
-          {departureAtMs === null
-            ? t('advice.rest.leaveNow')
-            : t('advice.rest.leaveFrom', {
-                time: formatEarliestTime(formatter, departureAtMs, now),
-              })}
-        </AppText>
+    <View style={styles.row}>
+      <View style={styles.progress}>
+        <ProgressBar
+          fraction={next ? 1 - (next.reachedAtMs - nowMs) / next.durationMs : 1}
+          tone="success"
+        />
+        <View style={styles.texts}>
+          <AppText variant="caption" color="textSecondary">
+            {next ? describeThreshold(next) : t('advice.rest.complete')}
+          </AppText>
+          <AppText
+            variant="captionStrong"
+            color={departureAtMs === null ? 'success' : 'text'}
+          >
+            {departureAtMs === null
+              ? t('advice.rest.leaveNow')
+              : t('advice.rest.leaveFrom', {
+                  time: formatEarliestTime(formatter, departureAtMs, now),
+                })}
+          </AppText>
+        </View>
       </View>
+      {breakEndMs !== null && nowMs < breakEndMs && (
+        <BreakAlertButton status={status} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  progress: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xs },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

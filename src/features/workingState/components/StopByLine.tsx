@@ -11,7 +11,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { LIMIT_TONES } from '../limitTones';
+import { useWindowDimensions } from 'react-native';
 import { AdviceLine } from '../../../shared/components/AdviceLine';
+
+/** In a narrower window, the full-size text wraps. */
+const MIN_FULL_SIZE_WIDTH = 375;
 
 const TEXT_KEYS = {
   break: 'break',
@@ -36,6 +40,7 @@ export function StopByLine({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { width } = useWindowDimensions();
   const { nowMs } = status.rules.timeline;
   const { reason, dueAtMs, restMs } = findFirstDeadline(status.rules);
   const level = getDeadlineLevel(dueAtMs - nowMs);
@@ -44,6 +49,7 @@ export function StopByLine({
     <AdviceLine
       icon={textKey === 'break' ? 'coffee' : 'bed'}
       isCentered={isCentered}
+      isCompact={width < MIN_FULL_SIZE_WIDTH}
       tone={LIMIT_TONES[level]}
       text={t(
         `advice.${level === 'reached' ? 'stopNow' : 'stopBy'}.${textKey}`,

@@ -13,7 +13,9 @@ import { DateTimeField } from '../../../shared/components/DateTimeField';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Screen } from '../../../shared/components/Screen';
+import { SplitLayout } from '../../../shared/components/SplitLayout';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import { useSave } from '../../../shared/hooks/useSave';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { useNow } from '../../../store/hooks/useNow';
@@ -30,6 +32,7 @@ export function ActivityRecordScreen({
   const { addActivityRecord } = useStores().workingTime;
   const formatter = useFormatter();
   const now = useNow();
+  const isWide = useIsWideWindow();
   const driverName = useActiveDriver()?.name;
   const { isSaving, runSave } = useSave();
   const [isSaved, setIsSaved] = useState(false);
@@ -64,6 +67,7 @@ export function ActivityRecordScreen({
     <Screen
       title={t('workingState.record.title')}
       subtitle={driverName}
+      isFullWidth={isWide}
       footer={
         <Button
           icon="check"
@@ -73,28 +77,38 @@ export function ActivityRecordScreen({
         />
       }
     >
-      <StateButtons
-        selectedState={state}
-        onSelect={value => form.setValue('state', value, { shouldDirty: true })}
-      />
-      <DateTimeField
-        label={t('workingState.record.start')}
-        value={start}
-        now={now}
-        errorText={errors.start?.message}
-        onChange={time => setTime('start', time)}
-      />
-      <DateTimeField
-        label={t('workingState.record.end')}
-        value={end}
-        now={now}
-        hint={
-          hasValidTimes
-            ? t('workingState.record.duration', { duration })
-            : undefined
+      <SplitLayout
+        primary={
+          <StateButtons
+            selectedState={state}
+            onSelect={value =>
+              form.setValue('state', value, { shouldDirty: true })
+            }
+          />
         }
-        errorText={errors.end?.message}
-        onChange={time => setTime('end', time)}
+        secondary={
+          <>
+            <DateTimeField
+              label={t('workingState.record.start')}
+              value={start}
+              now={now}
+              errorText={errors.start?.message}
+              onChange={time => setTime('start', time)}
+            />
+            <DateTimeField
+              label={t('workingState.record.end')}
+              value={end}
+              now={now}
+              hint={
+                hasValidTimes
+                  ? t('workingState.record.duration', { duration })
+                  : undefined
+              }
+              errorText={errors.end?.message}
+              onChange={time => setTime('end', time)}
+            />
+          </>
+        }
       />
       <FormTextField
         control={form.control}

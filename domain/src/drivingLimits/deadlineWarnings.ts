@@ -9,8 +9,6 @@ import type { DriverStatus } from './driverStatus';
 import type { RuleStates } from './evaluateRules';
 import { WARNING_HYSTERESIS_MS, type DrivingWarningState } from './warnings';
 
-/** Covers tachograph data that arrives late. After it the driver may be asleep. */
-const MAX_BREAK_END_DELAY_MS = 10 * MINUTE_MS;
 /** With less time left, the warning at the limit itself is enough. */
 const MIN_LIMIT_WARNING_LEAD_MS = 5 * MINUTE_MS;
 
@@ -82,25 +80,4 @@ export function getDeadlineWarningState(
   return remainingMs <= PARKING_MARGIN_MS
     ? { status: 'due' }
     : { status: 'upcoming', dueAtMs: nowMs + remainingMs - PARKING_MARGIN_MS };
-}
-
-/** Decides whether a finished break is to be announced. The end of a daily or weekly rest never is. */
-export function getBreakEndAlertState(
-  { rules, currentPeriod, restProgress }: DriverStatus,
-  announcedAtMs = -Infinity,
-): DrivingWarningState {
-  if (!restProgress?.breakEndMs) {
-    return { status: 'idle' };
-  }
-  const { startMs, breakEndMs } = restProgress;
-  if (announcedAtMs > startMs) {
-    return { status: 'announced' };
-  }
-  const { periods, nowMs } = rules.timeline;
-  if (currentPeriod && nowMs < breakEndMs) {
-    return { status: 'upcoming', dueAtMs: breakEndMs };
-  }
-  const isRecorded = (periods.at(-1)?.endMs ?? startMs) >= breakEndMs;
-  const isRecent = nowMs - breakEndMs <= MAX_BREAK_END_DELAY_MS;
-  return { status: isRecorded && isRecent ? 'due' : 'idle' };
 }
