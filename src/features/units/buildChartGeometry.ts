@@ -17,7 +17,7 @@ const POINT_SPACING = 1;
 /** Keeps an excursion of one reading visible. */
 const MIN_BAND_WIDTH = 3;
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   top: number;
   width: number;
@@ -35,7 +35,7 @@ export interface Band {
   width: number;
 }
 
-export interface ChartGeometry {
+interface ChartGeometry {
   ticks: { celsius: number; y: number }[];
   limitYs: number[];
   /** An SVG path with one subpath for each run of readings, so that no line crosses a gap. */

@@ -10,7 +10,7 @@ import { defineWrite } from '../../sync/outbox/WriteKind';
  * All route progress shares one key: the start of a route must not overtake the
  * last stop of the previous one, because only one route can be active.
  */
-export const ROUTES_ORDERING_KEY = 'routes';
+const ROUTES_ORDERING_KEY = 'routes';
 
 // Payloads carry names so that an item stays readable after dispatch deletes its record.
 

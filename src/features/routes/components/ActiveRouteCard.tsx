@@ -27,7 +27,7 @@ export function ActiveRouteCard({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const estimate = useArrivalEstimate(route);
+  const estimate = useArrivalEstimate(stop);
   return (
     <Card style={styles.card}>
       <Touchable
@@ -42,13 +42,7 @@ export function ActiveRouteCard({
             route.name,
             `${getStopNumber(route, stop.id)}/${route.stops.length}`,
           ])}
-          chip={
-            <WindowChip
-              stop={stop}
-              showsWindow
-              isAtRisk={estimate?.punctuality === 'late'}
-            />
-          }
+          chip={<WindowChip stop={stop} showsWindow />}
         />
         <View style={styles.stop}>
           <View style={styles.texts}>

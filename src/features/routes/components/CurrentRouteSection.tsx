@@ -2,7 +2,6 @@ import { findNextStop, isStopOpen } from '@kilopost/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { RowGroup } from '../../../shared/components/Card';
 import { Disc } from '../../../shared/components/Disc';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
@@ -11,13 +10,13 @@ import type { AppNavigation } from '../../../shared/types/navigation';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import { groupRoutes } from '../groupRoutes';
+import { useIsLandscapePhone } from '../hooks/useIsLandscapePhone';
 import { useNewRouteIds } from '../hooks/useNewRouteIds';
 import { ActiveRouteCard } from './ActiveRouteCard';
 import { RouteCard } from './RouteCard';
 import { StopList } from './StopList';
 import { StopMap } from './StopMap';
 
-const MIN_WINDOW_HEIGHT_FOR_MAP = 600;
 const MAP_HEIGHT = 260;
 const LATER_STOP_COUNT = 2;
 
@@ -31,8 +30,7 @@ export function CurrentRouteSection({
   const navigation = useNavigation<AppNavigation>();
   const routes = useCollection(useStores().routes.collection);
   const newRouteIds = useNewRouteIds();
-  const hasRoomForMap =
-    useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_MAP;
+  const hasRoomForMap = !useIsLandscapePhone();
   if (!routes.isLoaded) {
     return <LoadPlaceholder status={routes} cardCount={1} />;
   }

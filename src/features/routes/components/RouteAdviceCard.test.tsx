@@ -8,13 +8,14 @@ import {
   renderApp,
 } from '../../../../test/support/renderApp';
 import { TEST_NOW } from '../../../../test/support/testSetup';
+import { ESTIMATE_DELAY_MS } from '../../../store/routes/arrivalStore';
 
 /** The window closes at 12:32, and the break moves the arrival from 12:12 to 12:57. */
 const LATE_STOP = { plannedDriveMin: 90, windowTo: addMinutes(TEST_NOW, 110) };
 
 /** The driver has one hour left until a break. */
-function renderHome(stop, position = null) {
-  return renderApp({
+async function renderHome(stop, position = null) {
+  const app = await renderApp({
     tables: {
       stateEntries: buildTaps(TEST_NOW, [['driving', 210]]),
       routes: [
@@ -23,6 +24,8 @@ function renderHome(stop, position = null) {
     },
     prepareDevice: device => Object.assign(device.location, { position }),
   });
+  await advanceTime(ESTIMATE_DELAY_MS);
+  return app;
 }
 
 function openActiveRoute() {
@@ -56,6 +59,20 @@ describe('the arrival estimate', () => {
 
   it('is absent without a plan and a position', async () => {
     await renderHome({});
+    expect(screen.queryByText(/^Estimate/)).toBeNull();
+  });
+
+  it('is not calculated again when Active route opens', async () => {
+    const { getStores } = await renderHome(LATE_STOP);
+    const listener = jest.fn();
+    getStores().arrival.store.subscribe(listener);
+    await openActiveRoute();
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('disappears with the tap on Arrived', async () => {
+    await renderHome(LATE_STOP);
+    await pressControl('Arrived');
     expect(screen.queryByText(/^Estimate/)).toBeNull();
   });
 

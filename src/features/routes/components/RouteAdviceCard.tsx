@@ -1,4 +1,4 @@
-import type { Route, Stop } from '@kilopost/domain';
+import type { Stop } from '@kilopost/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../shared/components/Card';
@@ -13,15 +13,9 @@ import {
 import { TimeOnSiteLine } from './TimeOnSiteLine';
 
 /** Every answer for the active route and its next stop. Nothing when there is none. */
-export function RouteAdviceCard({
-  route,
-  stop,
-}: {
-  route: Route;
-  stop: Stop;
-}): ReactElement | null {
+export function RouteAdviceCard({ stop }: { stop: Stop }): ReactElement | null {
   const status = useDriverStatus();
-  const estimate = useArrivalEstimate(route);
+  const estimate = useArrivalEstimate(stop);
   const isOnSite = stop.status === 'arrived' && stop.arrivedAt !== null;
   if (!estimate && !isOnSite && !(status && hasDrivingAdvice(status))) {
     return null;

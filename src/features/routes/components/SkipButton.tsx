@@ -1,99 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { skipReasonSchema, type Stop } from '@kilopost/domain';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
-import { createIssueTranslator } from '../../../i18n/createIssueTranslator';
+import type { ReactElement } from 'react';
 import { Button } from '../../../shared/components/Button';
-import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
-import { FormTextField } from '../../../shared/components/FormTextField';
-import { Pill } from '../../../shared/components/Pill';
-import { useSave } from '../../../shared/hooks/useSave';
-import { SPACING } from '../../../shared/theme';
-import { useStores } from '../../../store/hooks/useStores';
 
-const COMMON_REASONS = ['closed', 'refused', 'noAccess', 'outOfHours'] as const;
-
-const skipFormSchema = z.object({ reason: skipReasonSchema });
-
-interface SkipButtonProps {
-  stop: Stop;
+/** Opens a `SkipSheet`, which the screen mounts. */
+export function SkipButton(props: {
   label: string;
-  onSaved?: () => void;
+  onPress: () => void;
+}): ReactElement {
+  return <Button variant="neutral" icon="debug-step-over" {...props} />;
 }
-
-/** Skips a stop with a reason. The form lives here, so closing the sheet keeps the typed text. */
-export function SkipButton({
-  stop,
-  label,
-  onSaved,
-}: SkipButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { routes } = useStores();
-  const { isSaving, runSave } = useSave();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(skipFormSchema, { error: createIssueTranslator(t) }),
-    defaultValues: { reason: '' },
-  });
-  const currentReason = form.watch('reason');
-
-  const submitForm = form.handleSubmit(({ reason }) => {
-    setIsSheetOpen(false);
-    runSave(() => routes.skipStop(stop, reason), {
-      successText: t('stops.saved.skipped'),
-      onSaved,
-    });
-  });
-
-  return (
-    <>
-      <Button
-        variant="neutral"
-        icon="debug-step-over"
-        label={label}
-        isBusy={isSaving}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <ConfirmSheet
-          icon="debug-step-over"
-          tone="warning"
-          title={t('stops.skip.title')}
-          text={t('stops.skip.text', { name: stop.name })}
-          confirmLabel={t('stops.skip.confirm')}
-          onConfirm={() => void submitForm()}
-          onClose={() => setIsSheetOpen(false)}
-        >
-          <View style={styles.reasons}>
-            {COMMON_REASONS.map(key => t(`stops.skip.reasons.${key}`)).map(
-              reason => (
-                <Pill
-                  key={reason}
-                  label={reason}
-                  isSelected={reason === currentReason}
-                  onPress={() =>
-                    form.setValue('reason', reason, { shouldValidate: true })
-                  }
-                />
-              ),
-            )}
-          </View>
-          <FormTextField
-            control={form.control}
-            name="reason"
-            label={t('stops.skip.reason')}
-            placeholder={t('stops.skip.reasonPlaceholder')}
-            returnKeyType="done"
-          />
-        </ConfirmSheet>
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

@@ -9,6 +9,7 @@ import { Chip } from '../../../shared/components/Chip';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { Tone } from '../../../shared/theme';
 import { useNow } from '../../../store/hooks/useNow';
+import { useArrivalEstimate } from '../hooks/useArrivalEstimate';
 import { useStopTexts } from '../hooks/useStopTexts';
 
 const PHASE_TONES: Record<WindowStatus['phase'], Tone> = {
@@ -22,35 +23,30 @@ interface WindowChipProps {
   stop: Stop;
   /** Shows the window itself until it is closing, for a card that has no other place for it. */
   showsWindow?: boolean;
-  /** The estimated arrival misses the window, so the window is not shown in green. */
-  isAtRisk?: boolean;
 }
 
 /** How the driver stands against a stop's time window, or the arrival time once there. */
 export function WindowChip({
   stop,
   showsWindow,
-  isAtRisk,
 }: WindowChipProps): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const status = getWindowStatus(stop, useNow());
   const { statusText, windowText } = useStopTexts(stop);
+  const isAtRisk = useArrivalEstimate(stop)?.punctuality === 'late';
   if (statusText) {
     return <Chip tone="accent" icon="map-marker-check" text={statusText} />;
   }
   if (!status || !windowText) {
     return null;
   }
-  const tone = PHASE_TONES[status.phase];
-  if (showsWindow && tone === 'success') {
-    return (
-      <Chip
-        tone={isAtRisk ? 'textSecondary' : tone}
-        icon="clock-outline"
-        text={windowText}
-      />
-    );
+  const hasTimeLeft = status.phase === 'early' || status.phase === 'open';
+  // Green would contradict an estimate that misses the window.
+  const tone =
+    hasTimeLeft && isAtRisk ? 'textSecondary' : PHASE_TONES[status.phase];
+  if (showsWindow && hasTimeLeft) {
+    return <Chip tone={tone} icon="clock-outline" text={windowText} />;
   }
   const text =
     status.phase === 'open'

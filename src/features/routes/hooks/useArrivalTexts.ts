@@ -1,8 +1,8 @@
 import type { ArrivalEstimate, Stop } from '@kilopost/domain';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useNow } from '../../../store/hooks/useNow';
+import { useStopFormatter } from './useStopFormatter';
 
 /** Words an estimate in the stop's time zone, like its window, and says so when the device's zone differs. */
 export function useArrivalTexts(
@@ -11,11 +11,7 @@ export function useArrivalTexts(
 ): { summary: string; restNote: string; lateMessage: string } {
   const { t } = useTranslation();
   const now = useNow();
-  const deviceFormatter = useFormatter();
-  const formatter = useFormatter(stop.timeZone);
-  const isOtherZone =
-    formatter.toMoment(arrivalAt).utcOffset() !==
-    deviceFormatter.toMoment(arrivalAt).utcOffset();
+  const { formatter, isOtherZone } = useStopFormatter(stop, arrivalAt);
   return {
     summary: joinParts([
       t(

@@ -5,6 +5,7 @@ import type { Formatter } from '../../../i18n/Formatter';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useNow } from '../../../store/hooks/useNow';
+import { useStopFormatter } from './useStopFormatter';
 
 /** Each text is null when the stop has nothing to say there. */
 interface StopTexts {
@@ -20,13 +21,11 @@ export function useStopTexts(stop: Stop): StopTexts {
   const { t } = useTranslation();
   const now = useNow();
   const deviceFormatter = useFormatter();
-  const stopFormatter = useFormatter(stop.timeZone);
-
-  const window = formatWindow(stop, now, stopFormatter, t);
-  const windowTime = stop.windowFrom ?? stop.windowTo ?? now;
-  const isOtherZone =
-    stopFormatter.toMoment(windowTime).utcOffset() !==
-    deviceFormatter.toMoment(windowTime).utcOffset();
+  const { formatter, isOtherZone } = useStopFormatter(
+    stop,
+    stop.windowFrom ?? stop.windowTo ?? now,
+  );
+  const window = formatWindow(stop, now, formatter, t);
   return {
     kindText: stop.kind === 'other' ? null : t(`stops.kinds.${stop.kind}`),
     windowText:

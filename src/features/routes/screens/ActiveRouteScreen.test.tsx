@@ -158,3 +158,32 @@ it('says when dispatch cancels the route', async () => {
     screen.getByRole('heading', { name: 'Route cancelled' }),
   ).toBeOnTheScreen();
 });
+
+it('keeps a typed skip reason through a rotation', async () => {
+  await openActiveRoute();
+  await pressControl('Skip this stop');
+  await fillField('Reason', 'Gate locked');
+
+  setWindowSize({ width: 844, height: 390 });
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Gate locked');
+});
+
+it('keeps the confirmation of Done open through a rotation', async () => {
+  await openActiveRoute([{ status: 'arrived' }]);
+  await pressControl('Done');
+
+  setWindowSize({ width: 844, height: 390 });
+
+  expect(screen.getByRole('button', { name: 'Finish stop' })).toBeOnTheScreen();
+});
+
+it('closes the skip sheet when dispatch removes its stop', async () => {
+  const { getStops, pushChange } = await openActiveRoute([{}, {}]);
+  await pressControl('Skip this stop');
+
+  getStops().shift();
+  await pushChange('routes');
+
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+});

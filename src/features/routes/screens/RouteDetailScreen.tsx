@@ -1,7 +1,6 @@
 import { getPlannedStart, isRouteOpen } from '@kilopost/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../shared/components/Banner';
 import { StaleDataBanner } from '../../../shared/components/LoadState';
 import { Screen } from '../../../shared/components/Screen';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
@@ -11,10 +10,12 @@ import { joinParts } from '../../../shared/utils/joinParts';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import { RouteFileList } from '../../files/components/RouteFileList';
+import { CancelledRouteBanner } from '../components/CancelledRouteBanner';
 import { RecordUnavailable } from '../components/RecordUnavailable';
 import { RouteStartFooter } from '../components/RouteStartFooter';
 import { StopList } from '../components/StopList';
 import { StopMap } from '../components/StopMap';
+import { useIsLandscapePhone } from '../hooks/useIsLandscapePhone';
 
 const MAP_HEIGHT = 168;
 
@@ -23,6 +24,7 @@ export function RouteDetailScreen({
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const hasRoomForMap = !useIsLandscapePhone();
   const { collection, markRouteOpened } = useStores().routes;
   const routes = useCollection(collection);
   const route = routes.data.find(({ id }) => id === params.routeId);
@@ -51,14 +53,10 @@ export function RouteDetailScreen({
       }
     >
       <StaleDataBanner status={routes} />
-      {route.status === 'cancelled' && (
-        <Banner
-          tone="danger"
-          icon="cancel"
-          text={t('routes.ended.cancelled.text')}
-        />
+      {route.status === 'cancelled' && <CancelledRouteBanner />}
+      {hasRoomForMap && (
+        <StopMap route={route} stops={route.stops} height={MAP_HEIGHT} />
       )}
-      <StopMap route={route} stops={route.stops} height={MAP_HEIGHT} />
       <SectionLabel
         text={t('routes.stopCount', { count: route.stops.length })}
       />

@@ -7,19 +7,19 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
-import { Banner } from '../../../shared/components/Banner';
-import { EqualColumns } from '../../../shared/components/EqualColumns';
 import { Screen } from '../../../shared/components/Screen';
+import { SplitLayout } from '../../../shared/components/SplitLayout';
+import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import { RouteFileList } from '../../files/components/RouteFileList';
-import { ArrivedButton } from '../components/ArrivedButton';
-import { DoneButton } from '../components/DoneButton';
+import { CancelledRouteBanner } from '../components/CancelledRouteBanner';
 import { RecordUnavailable } from '../components/RecordUnavailable';
-import { SkipButton } from '../components/SkipButton';
+import { StopActions } from '../components/StopActions';
 import { StopFacts } from '../components/StopFacts';
+import { StopNotices } from '../components/StopNotices';
 import { StopProofList } from '../components/StopProofList';
 import { StopTaskList } from '../components/StopTaskList';
 import { StopTiles } from '../components/StopTiles';
@@ -55,6 +55,7 @@ interface StopDetailProps {
 
 function StopDetail({ route, stop, onClosed }: StopDetailProps): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWideWindow();
   const { statusText } = useStopTexts(stop);
 
   function renderFooter(): ReactElement | null {
@@ -68,20 +69,7 @@ function StopDetail({ route, stop, onClosed }: StopDetailProps): ReactElement {
     if (route.status !== 'active' || !isStopOpen(stop)) {
       return null;
     }
-    return (
-      <EqualColumns>
-        <SkipButton
-          stop={stop}
-          label={t('stops.skip.action')}
-          onSaved={onClosed}
-        />
-        {stop.status === 'arrived' ? (
-          <DoneButton stop={stop} onSaved={onClosed} />
-        ) : (
-          <ArrivedButton stop={stop} variant="filled" />
-        )}
-      </EqualColumns>
-    );
+    return <StopActions stop={stop} onClosed={onClosed} />;
   }
 
   return (
@@ -91,37 +79,32 @@ function StopDetail({ route, stop, onClosed }: StopDetailProps): ReactElement {
         t('stops.number', { number: getStopNumber(route, stop.id) }),
         statusText ?? route.name,
       ])}
+      isFullWidth={isWide}
       footer={renderFooter()}
     >
-      {(route.status === 'active' || !isStopOpen(stop)) && (
-        <TimeOnSiteLine stop={stop} />
-      )}
-      {route.status === 'cancelled' && (
-        <Banner
-          tone="danger"
-          icon="cancel"
-          text={t('routes.ended.cancelled.text')}
-        />
-      )}
-      {stop.status === 'skipped' && stop.skipReason ? (
-        <Banner
-          tone="warning"
-          icon="debug-step-over"
-          text={t('stops.skippedBecause', { reason: stop.skipReason })}
-        />
-      ) : null}
-      {stop.instructions ? (
-        <Banner
-          tone="accent"
-          icon="information-outline"
-          text={stop.instructions}
-        />
-      ) : null}
-      <StopTaskList stop={stop} isEditable={route.status !== 'assigned'} />
-      {route.status !== 'assigned' && <StopTiles stop={stop} />}
-      <StopProofList stop={stop} />
-      <StopFacts stop={stop} />
-      <RouteFileList files={route.files} />
+      {route.status === 'cancelled' && <CancelledRouteBanner />}
+      <SplitLayout
+        primary={
+          <>
+            {(route.status === 'active' || !isStopOpen(stop)) && (
+              <TimeOnSiteLine stop={stop} />
+            )}
+            <StopNotices stop={stop} />
+            <StopTaskList
+              stop={stop}
+              isEditable={route.status !== 'assigned'}
+            />
+          </>
+        }
+        secondary={
+          <>
+            {route.status !== 'assigned' && <StopTiles stop={stop} />}
+            <StopProofList stop={stop} />
+            <StopFacts stop={stop} />
+            <RouteFileList files={route.files} />
+          </>
+        }
+      />
     </Screen>
   );
 }

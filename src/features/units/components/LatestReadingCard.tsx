@@ -61,9 +61,13 @@ export function LatestReadingCard({
         {joinParts([
           deviation && t(`advice.temperature.deviations.${deviation}`),
           kind === 'faulty' ? celsiusText : t(`temperatures.kinds.${kind}`),
-          range && t('temperatures.keepAt', { range }),
         ])}
       </AppText>
+      {range ? (
+        <AppText color="textSecondary">
+          {t('temperatures.keepAt', { range })}
+        </AppText>
+      ) : null}
     </Card>
   );
 }

@@ -39,31 +39,34 @@ export function UnitTemperatures({
       <LoadPlaceholder status={readings} />
     );
   }
-  const history = (
-    <TemperatureHistory
-      attachment={attachment}
+  const recentReadings = (
+    <RecentReadingList
+      unit={attachment.unit}
       readings={readings.data}
       now={now}
     />
   );
+  // Both layouts share one tree, so that a rotation keeps the chosen period.
   return (
     <>
       <StaleDataBanner status={readings} />
-      <View style={styles.columns}>
-        <View style={styles.mainColumn}>
+      <View style={isWide ? styles.columns : styles.stack}>
+        <View style={[styles.stack, isWide && styles.mainColumn]}>
           <LatestReadingCard
             unit={attachment.unit}
             reading={latestReading}
             now={now}
           />
-          {!isWide && history}
-          <RecentReadingList
-            unit={attachment.unit}
+          {isWide && recentReadings}
+        </View>
+        <View style={[styles.stack, isWide && styles.historyColumn]}>
+          <TemperatureHistory
+            attachment={attachment}
             readings={readings.data}
             now={now}
           />
+          {!isWide && recentReadings}
         </View>
-        {isWide && <View style={styles.historyColumn}>{history}</View>}
       </View>
     </>
   );
@@ -71,6 +74,7 @@ export function UnitTemperatures({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.lg },
-  mainColumn: { flex: 2, gap: SPACING.md },
-  historyColumn: { flex: 3, gap: SPACING.md },
+  stack: { gap: SPACING.md },
+  mainColumn: { flex: 2 },
+  historyColumn: { flex: 3 },
 });
