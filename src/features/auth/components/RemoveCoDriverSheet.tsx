@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { Banner } from '../../../shared/components/Banner';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { useSave } from '../../../shared/hooks/useSave';
-import { STATE_ICONS } from '../../../shared/theme/workingStates';
 import { useStores } from '../../../store/hooks/useStores';
+import { OpenStateBanner } from './OpenStateBanner';
 
 export function RemoveCoDriverSheet({
   coDriver,
@@ -16,17 +16,11 @@ export function RemoveCoDriverSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { auth, sync, workingTime } = useStores();
+  const { auth, sync } = useStores();
   const { runSave } = useSave();
   const unsentCount = useStore(
     sync.outbox.store,
     ({ items }) => items.filter(item => item.driverId === coDriver.id).length,
-  );
-  const openState = useStore(
-    workingTime.stateLog.store,
-    views =>
-      views[coDriver.id]?.data.filter(entry => entry.end === null).at(-1)
-        ?.state,
   );
 
   function signOutCoDriver(): void {
@@ -43,22 +37,7 @@ export function RemoveCoDriverSheet({
       onConfirm={signOutCoDriver}
       onClose={onClose}
     >
-      {openState && openState !== 'rest' && (
-        <Banner
-          tone="warning"
-          icon={STATE_ICONS[openState]}
-          text={t('crew.remove.openState', {
-            state: t(`workingState.states.${openState}`),
-          })}
-          action={{
-            label: t('crew.remove.setRest'),
-            onPress: () =>
-              runSave(() =>
-                workingTime.changeState('rest', { driverId: coDriver.id }),
-              ),
-          }}
-        />
-      )}
+      <OpenStateBanner driverId={coDriver.id} />
       {unsentCount > 0 && (
         <Banner
           tone="warning"

@@ -6,6 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { ConfirmSheet } from '../../../shared/components/ConfirmSheet';
 import { useSave } from '../../../shared/hooks/useSave';
 import { useStores } from '../../../store/hooks/useStores';
+import { OpenStateBanner } from './OpenStateBanner';
 
 /** Signs out everyone on this device, after a confirmation that names any unsent items. */
 export function SignOutButton(): ReactElement {
@@ -37,6 +38,9 @@ export function SignOutButton(): ReactElement {
           onConfirm={signOutCrew}
           onClose={() => setIsConfirming(false)}
         >
+          {sync.sessions.getDriverIds().map(driverId => (
+            <OpenStateBanner key={driverId} driverId={driverId} />
+          ))}
           {unsentCount > 0 && (
             <Banner
               tone="warning"

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
 import { LoadPlaceholder } from '../../../shared/components/LoadState';
 import { Screen } from '../../../shared/components/Screen';
 import { showToast } from '../../../shared/components/ToastHost';
@@ -9,7 +8,7 @@ import type { ScreenProps } from '../../../shared/types/navigation';
 import { useCollection } from '../../../store/hooks/useCollection';
 import { useStores } from '../../../store/hooks/useStores';
 import { CredentialFields } from '../components/CredentialFields';
-import { SignInFailureBanner } from '../components/SignInFailureBanner';
+import { SignInFooter } from '../components/SignInFooter';
 import { useCoDriver } from '../hooks/useCoDriver';
 import { useSignInForm } from '../hooks/useSignInForm';
 
@@ -52,14 +51,11 @@ function CoDriverForm({
       title={t('crew.add.title')}
       subtitle={company.name}
       footer={
-        <>
-          {error !== null && <SignInFailureBanner error={error} />}
-          <Button
-            label={t('auth.signIn')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SignInFooter
+          error={error}
+          isBusy={form.formState.isSubmitting}
+          onSubmit={submitForm}
+        />
       }
     >
       <AppText color="textSecondary">{t('crew.add.intro')}</AppText>

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
-import { Button } from '../../../shared/components/Button';
 import { FormTextField } from '../../../shared/components/FormTextField';
 import { Logo } from '../../../shared/components/Logo';
 import { Screen } from '../../../shared/components/Screen';
 import { SPACING } from '../../../shared/theme';
 import { useStores } from '../../../store/hooks/useStores';
 import { CredentialFields } from '../components/CredentialFields';
-import { SignInFailureBanner } from '../components/SignInFailureBanner';
+import { SignInFooter } from '../components/SignInFooter';
 import { useSignInForm } from '../hooks/useSignInForm';
+
+/** In a lower window, the full-size logo would push the fields out of view. */
+const MIN_FULL_BRAND_HEIGHT = 700;
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { auth, sync } = useStores();
   const { form, error, submitForm } = useSignInForm(auth.signIn);
+  const isCompact = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
   const hasExpired = useStore(
     sync.sessions.store,
     state => state.expiredDriverName !== null,
@@ -25,18 +28,15 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          {error !== null && <SignInFailureBanner error={error} />}
-          <Button
-            label={t('auth.signIn')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SignInFooter
+          error={error}
+          isBusy={form.formState.isSubmitting}
+          onSubmit={submitForm}
+        />
       }
     >
-      <View style={styles.brand}>
-        <Logo size={72} />
+      <View style={isCompact ? styles.compactBrand : styles.brand}>
+        <Logo size={isCompact ? 48 : 72} />
         <AppText role="heading" variant="display">
           {t('common.appName')}
         </AppText>
@@ -69,5 +69,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingTop: SPACING.xxl,
     paddingBottom: SPACING.lg,
+  },
+  compactBrand: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
   },
 });
