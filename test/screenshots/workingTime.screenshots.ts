@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from '@kilopost/domain';
 import { seedSampleData } from '../../dev/seed/seedSampleData';
 import { TEST_CO_DRIVER, TEST_PASSWORD } from '../../dev/testLogins';
 import { buildTachoActivities } from '../builders/workingTime';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { insertTachoActivities } from '../support/insertTachoActivities';
 import type { Phone } from '../support/Phone';
 import { saveScreenshot, saveScreenshotInAllSizes } from './saveScreenshot';
@@ -161,6 +161,32 @@ test('a long note, no tachograph feed and a rejected sheet', async ({
   await saveScreenshot(phone, 'trip-sheets/day-rejected');
 });
 
+test('a sheet whose sending failed', async ({
+  backend,
+  fleet,
+  page,
+  phone,
+}) => {
+  await seedSampleData(backend.database, fleet);
+  await page.route('**/api/trip-sheets/*', route => route.abort());
+  await phone.signIn();
+  await phone.pressControl('Trip sheets');
+  await phone.pressControl(/^Today,/);
+  await phone.pressControl('Send to dispatch');
+  await phone.pressControl(/waiting to send/);
+  await expect(async () => {
+    await phone.pressControl('Send now');
+    await expect(phone.getText('Not sent after 10 tries')).toBeVisible({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [100] });
+  await phone.restartApp();
+  await phone.pressControl('Trip sheets');
+  await saveScreenshot(phone, 'trip-sheets/failed');
+  await phone.pressControl(/^Today,/);
+  await saveScreenshotInAllSizes(phone, 'trip-sheets/day-failed');
+});
+
 test('crew', async ({ backend, fleet, phone }) => {
   await seedSampleData(backend.database, fleet);
   await phone.signIn();
@@ -178,4 +204,7 @@ test('crew', async ({ backend, fleet, phone }) => {
   await saveScreenshot(phone, 'crew/settings');
   await phone.pressControl('Sign out co-driver');
   await saveScreenshot(phone, 'crew/sign-out');
+  await phone.pressControl('Go back');
+  await phone.pressControl('Sign out');
+  await saveScreenshotInAllSizes(phone, 'crew/sign-out-both');
 });

@@ -6,10 +6,8 @@ import {
   type RecordedPeriod,
   type TripSheet,
 } from '@kilopost/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../shared/components/Banner';
 import { Card } from '../../../shared/components/Card';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import {
@@ -21,7 +19,6 @@ import { Screen } from '../../../shared/components/Screen';
 import { SplitLayout } from '../../../shared/components/SplitLayout';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useIsWideWindow } from '../../../shared/hooks/useIsWideWindow';
-import type { AppNavigation } from '../../../shared/types/navigation';
 import { joinParts } from '../../../shared/utils/joinParts';
 import { ActivityChart } from '../../workingState/components/ActivityChart';
 import { StateTotalsRow } from '../../workingState/components/StateTotalsRow';
@@ -31,6 +28,7 @@ import { AcceptedSheetFacts } from './AcceptedSheetFacts';
 import { OdometerFields } from './OdometerFields';
 import { SheetActions } from './SheetActions';
 import { SheetTimeline } from './SheetTimeline';
+import { UndeliveredSheetBanner } from './UndeliveredSheetBanner';
 
 interface SheetDetailProps {
   sheet: TripSheet;
@@ -51,7 +49,6 @@ export function SheetDetail({
   timeZone,
 }: SheetDetailProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation<AppNavigation>();
   const formatter = useFormatter(timeZone);
   const isWide = useIsWideWindow();
   const { day } = sheet;
@@ -93,15 +90,7 @@ export function SheetDetail({
     >
       {periods && <StaleDataBanner status={logStatus} />}
       {(status.state === 'failed' || status.state === 'rejected') && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          text={t('tripSheets.undelivered.text')}
-          action={{
-            label: t('tripSheets.undelivered.action'),
-            onPress: () => navigation.navigate('Outbox'),
-          }}
-        />
+        <UndeliveredSheetBanner day={day} />
       )}
       <SplitLayout
         primary={

@@ -1,10 +1,9 @@
 import type { TripSheet } from '@kilopost/domain';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { Tone } from '../../../shared/theme';
 import type { IconName } from '../../../shared/types/icons';
-import { useStores } from '../../../store/hooks/useStores';
 import type { OutboxItem } from '../../../sync/outbox/outboxItem';
+import { useSendItem } from './useSendItem';
 
 interface Appearance {
   tone: Tone;
@@ -29,14 +28,7 @@ export function useSheetStatus(
   today: string,
 ): Appearance & { state: SendState; text: string } {
   const { t } = useTranslation();
-  const { sync, workingTime } = useStores();
-  const itemStatus = useStore(
-    sync.outbox.store,
-    ({ items }) =>
-      items.filter(item => workingTime.findSentDay(item) === sheet.day).at(-1)
-        ?.status,
-  );
-  const state = getSendState(sheet, itemStatus, today);
+  const state = getSendState(sheet, useSendItem(sheet.day)?.status, today);
   return {
     ...APPEARANCES[state],
     state,

@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@kilopost/domain';
 import { screen } from '@testing-library/react-native';
 import {
   buildTaps,
   buildTripSheet,
 } from '../../../../test/builders/workingTime';
 import {
+  advanceTime,
   fillField,
   pressControl,
   renderApp,
@@ -110,4 +112,28 @@ it('shows the frozen totals of an accepted sheet', async () => {
     buildTripSheet(TODAY, { status: 'accepted', drivingMin: 30 }),
   ]);
   expect(screen.getByLabelText('Driving, 0:30')).toBeOnTheScreen();
+});
+
+describe('a sheet whose sending failed', () => {
+  async function sendUntilFailed() {
+    const app = await openToday();
+    app.device.network.failRequests('PUT /trip-sheets');
+    await pressControl('Send to dispatch');
+    await advanceTime(35 * MINUTE_MS);
+    return app;
+  }
+
+  it('says that dispatch does not have it', async () => {
+    await sendUntilFailed();
+    expect(
+      screen.getByText('This sheet has not reached dispatch.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is sent by Try again', async () => {
+    const { backend, device } = await sendUntilFailed();
+    device.network.clearInterceptors();
+    await pressControl('Try again');
+    expect(backend.tables.tripSheets).toMatchObject([{ status: 'sent' }]);
+  });
 });
