@@ -43,14 +43,17 @@ export function HandoverPrint({
   const navigation = useNavigation<AppNavigation>();
   const routes = useCollection(useStores().routes.collection);
   const candidates = listHandoverStops(routes.data, stopId);
-  const selected =
-    candidates.find(({ stop }) => stop.id === stopId) ?? candidates[0];
+  // No other stop replaces a requested one, or its handover could be printed by mistake.
+  const selected = stopId
+    ? candidates.find(({ stop }) => stop.id === stopId)
+    : candidates[0];
   if (!selected) {
+    const textKey = stopId ? 'stops.unavailable' : 'printing.noStops';
     const placeholder = routes.isLoaded ? (
       <EmptyState
         icon="receipt-text-outline"
-        title={t('printing.noStops.title')}
-        text={t('printing.noStops.text')}
+        title={t(`${textKey}.title`)}
+        text={t(`${textKey}.text`)}
         action={{
           label: t('routes.title'),
           onPress: () => navigation.navigate('Routes'),

@@ -8,7 +8,7 @@ import type {
   Printer,
 } from '../../../store/printing/PrinterConnection';
 
-export type BluetoothProblem = Exclude<BluetoothAccess, 'on'>;
+type BluetoothProblem = Exclude<BluetoothAccess, 'on'>;
 
 type StatusName =
   | BluetoothProblem

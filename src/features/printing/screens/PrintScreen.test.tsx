@@ -165,3 +165,15 @@ it('offers the system settings instead of printing when the permission is denied
   expect(screen.getByText('Bluetooth access is off')).toBeOnTheScreen();
   expect(device.permissions.settingsOpenCount).toBe(1);
 });
+
+it('says when dispatch removes the chosen stop', async () => {
+  const { backend, pushChange } = await openPrint();
+  await pressControl('Stop, Frischelager Süd');
+  await pressControl(/^Depot Neckar/, 'radio');
+
+  const [route] = backend.tables.routes;
+  backend.tables.routes = [{ ...route, stops: route.stops.slice(0, 1) }];
+  await pushChange('routes');
+
+  expect(screen.getByText('Stop no longer available')).toBeOnTheScreen();
+});
