@@ -55,7 +55,7 @@ function measureShapeDistance(shape: Point[], otherShape: Point[]) {
   );
 }
 
-function toPortableBitmap(raster: Raster) {
+function encodePortableBitmap(raster: Raster) {
   return [
     `P1 ${raster[0].length} ${raster.length}`,
     ...raster.map(row => row.map(Number).join(' ')),
@@ -104,7 +104,7 @@ test('acceptance check 11, print: the drawn strokes are in the printed raster', 
   const [{ text, rasters }] = await waitForPrintouts(phone);
   await writeFile(
     testInfo.outputPath('signature.pbm'),
-    toPortableBitmap(rasters[0]),
+    encodePortableBitmap(rasters[0]),
   );
   const drawnPoints = interpolateStroke(touchPoints);
   const printedDots = listBlackDots(rasters[0]);

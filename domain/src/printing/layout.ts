@@ -3,8 +3,7 @@ import { fitDrawing, type PaperDrawing } from './raster';
 import { PAPER_SIZES, type PrintBlock, type PrintFormat } from './schemas';
 
 /** What the preview shows and the printer receives. Text is padded and never wider than the paper. */
-export type PaperLine =
-  { kind: 'text'; text: string; isBold: boolean } | PaperDrawing;
+type PaperLine = { kind: 'text'; text: string; isBold: boolean } | PaperDrawing;
 
 export function layOutDocument(
   blocks: PrintBlock[],

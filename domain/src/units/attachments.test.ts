@@ -6,29 +6,29 @@ import {
   findUnitsAtStop,
 } from './attachments';
 
-const toTime = clockTime => `2027-01-08T${clockTime}:00.000Z`;
+const buildTime = clockTime => `2027-01-08T${clockTime}:00.000Z`;
 
 it('does not attach an attached unit again', () => {
   const attachment = buildAttachment();
 
   expect(
-    applyUnitAttach([attachment], attachment.unit, toTime('09:00')),
+    applyUnitAttach([attachment], attachment.unit, buildTime('09:00')),
   ).toEqual([attachment]);
 });
 
 it('opens a second attachment for a unit that was detached', () => {
-  const attachment = buildAttachment({ detachedAt: toTime('08:30') });
+  const attachment = buildAttachment({ detachedAt: buildTime('08:30') });
 
   expect(
-    applyUnitAttach([attachment], attachment.unit, toTime('09:00')),
+    applyUnitAttach([attachment], attachment.unit, buildTime('09:00')),
   ).toHaveLength(2);
 });
 
 it('keeps the first time of a repeated detach', () => {
-  const attachment = buildAttachment({ detachedAt: toTime('08:30') });
+  const attachment = buildAttachment({ detachedAt: buildTime('08:30') });
 
   expect(
-    applyUnitDetach([attachment], attachment.unit.id, toTime('09:00')),
+    applyUnitDetach([attachment], attachment.unit.id, buildTime('09:00')),
   ).toEqual([attachment]);
 });
 
@@ -42,16 +42,16 @@ it.each([
   'counts a unit %s a stop from 10:00 to 10:30 accordingly',
   (_name, attachedAt, detachedAt, expectedCount) => {
     const stop = buildStop({
-      arrivedAt: toTime('10:00'),
-      doneAt: toTime('10:30'),
+      arrivedAt: buildTime('10:00'),
+      doneAt: buildTime('10:30'),
     });
     const attachment = buildAttachment({
-      attachedAt: toTime(attachedAt),
-      detachedAt: detachedAt && toTime(detachedAt),
+      attachedAt: buildTime(attachedAt),
+      detachedAt: detachedAt && buildTime(detachedAt),
     });
 
-    expect(findUnitsAtStop([attachment], stop, toTime('12:00'))).toHaveLength(
-      expectedCount,
-    );
+    expect(
+      findUnitsAtStop([attachment], stop, buildTime('12:00')),
+    ).toHaveLength(expectedCount);
   },
 );

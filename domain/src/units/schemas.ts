@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, DAY_MS, idSchema, instantSchema } from '../common';
 
-export const MAX_UNIT_NUMBER_LENGTH = 40;
+const MAX_UNIT_NUMBER_LENGTH = 40;
 
 // Ultra-low freezer containers reach -70 °C. Broken sensors report values such as -127 and 85.
 export const MIN_PLAUSIBLE_CELSIUS = -80;

@@ -23,7 +23,7 @@ export interface TemperatureLog {
   gaps: LogSpan[];
 }
 
-export type ReadingKind = 'sensor' | 'manual' | 'faulty';
+type ReadingKind = 'sensor' | 'manual' | 'faulty';
 
 /** Readings of one kind within one interval. `at` is the time of the first. */
 export interface ReadingGroup {

@@ -37,7 +37,7 @@ export function hasWrongCheckDigit(text: string): boolean {
 }
 
 /** Units by normalised number. */
-export type UnitIndex = Map<string, Unit>;
+type UnitIndex = Map<string, Unit>;
 
 export function buildUnitIndex(units: Unit[]): UnitIndex {
   return new Map(units.map(unit => [normaliseUnitNumber(unit.number), unit]));

@@ -9,7 +9,7 @@ import {
 import type { StateEntry, TachoActivity } from './schemas';
 
 /** `extrapolated` is the last tachograph activity, continued past the end of the data. */
-export type PeriodSource = 'tachograph' | 'manual' | 'tapped' | 'extrapolated';
+type PeriodSource = 'tachograph' | 'manual' | 'tapped' | 'extrapolated';
 
 export interface RecordedPeriod extends Period {
   source: PeriodSource;
