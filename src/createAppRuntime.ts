@@ -38,6 +38,7 @@ export function createAppRuntime(services: Services): AppRuntime {
       startPrinting(stores),
       startRejectionToasts(stores),
       stores.position.startTracking(),
+      stores.arrival.startEstimating(),
       stores.files.startCaching(),
       stores.sync.startSync(),
       stores.temperatures.startCaching(),

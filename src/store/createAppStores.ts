@@ -18,10 +18,15 @@ import { PrinterConnection } from './printing/PrinterConnection';
 import { PrintJobs } from './printing/PrintJobs';
 import { DocumentDraftStore } from './proof/DocumentDraftStore';
 import { createProofStore, type ProofStore } from './proof/proofStore';
+import { createArrivalStore, type ArrivalStore } from './routes/arrivalStore';
 import { createRoutesStore, type RoutesStore } from './routes/routesStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { TemperaturesStore } from './units/TemperaturesStore';
 import { createUnitsStore, type UnitsStore } from './units/unitsStore';
+import {
+  createBreakAlertStore,
+  type BreakAlertStore,
+} from './workingTime/breakAlertStore';
 import {
   createDriverStatusStore,
   type DriverStatusStore,
@@ -37,7 +42,9 @@ export interface AppStores {
   /** Whether the device's stored data has been read. */
   startup: StoreApi<{ status: 'loading' | 'ready' | 'failed' }>;
   announcer: Announcer;
+  arrival: ArrivalStore;
   auth: AuthStore;
+  breakAlert: BreakAlertStore;
   crew: CrewStore;
   documentDrafts: DocumentDraftStore;
   driverStatus: DriverStatusStore;
@@ -67,15 +74,18 @@ export function createAppStores(services: Services): AppStores {
   const units = createUnitsStore(sync);
   const printerConnection = new PrinterConnection(sync);
   const crew = createCrewStore(sync, workingTime);
+  const driverStatus = createDriverStatusStore(sync, workingTime, crew);
   return {
     i18n,
     sync,
     startup: createStore(() => ({ status: 'loading' })),
     announcer: createAnnouncer(sync, i18n),
+    arrival: createArrivalStore(sync, routes, position, driverStatus),
     auth: createAuthStore(sync),
+    breakAlert: createBreakAlertStore(sync),
     crew,
     documentDrafts: new DocumentDraftStore(sync, files, proof),
-    driverStatus: createDriverStatusStore(sync, workingTime, crew),
+    driverStatus,
     files,
     fuel: createFuelStore(sync),
     messages: createMessagesStore(sync),

@@ -123,6 +123,20 @@ describe('PUT /routes/:id/stop-order', () => {
       stopIds.toReversed(),
     );
   });
+
+  it('clears the planned time of each changed leg', async () => {
+    const { routeId, stopIds } = await dispatchRoute({
+      stops: Array(4).fill({ ...SITES.brno, plannedDriveMin: 60 }),
+    });
+
+    await backend.driver.sendRequest('PUT', `/routes/${routeId}/stop-order`, {
+      stopIds: [stopIds[1], stopIds[0]],
+    });
+
+    expect(
+      (await getRoutes())[0].stops.map(stop => stop.plannedDriveMin),
+    ).toEqual([null, null, null, 60]);
+  });
 });
 
 describe('when dispatch edits an active route', () => {

@@ -52,18 +52,27 @@ export function saveStopOrder(
     // NOWAIT avoids a deadlock with the console, as in `lockStop`.
     const stops = await transaction
       .selectFrom('stops')
-      .select(['id', 'seq', 'seq as previousSeq', 'status'])
+      .select([
+        'id',
+        'status',
+        'seq',
+        'seq as previousSeq',
+        'planned_drive_min as plannedDriveMin',
+        'planned_drive_min as previousDriveMin',
+      ])
       .where('route_id', '=', routeId)
       .forNoKeyUpdate()
       .noWait()
       .execute();
-    const movedStops = reorderStops(stops, stopIds).filter(
-      stop => stop.seq !== stop.previousSeq,
+    const changedStops = reorderStops(stops, stopIds).filter(
+      stop =>
+        stop.seq !== stop.previousSeq ||
+        stop.plannedDriveMin !== stop.previousDriveMin,
     );
-    for (const { id, seq } of movedStops) {
+    for (const { id, seq, plannedDriveMin } of changedStops) {
       await transaction
         .updateTable('stops')
-        .set({ seq })
+        .set({ seq, planned_drive_min: plannedDriveMin })
         .where('id', '=', id)
         .execute();
     }

@@ -51,6 +51,14 @@ export const advice = {
     leaveNow: 'Můžete jet',
     finishedTitle: 'Přestávka skončila',
     finishedText: 'Můžete pokračovat v jízdě.',
+    mute: {
+      label: 'Jdu spát: neoznamovat konec přestávky',
+      saved: 'Konec této přestávky vás nevzbudí',
+    },
+    unmute: {
+      label: 'Oznámit konec přestávky',
+      saved: 'Konec této přestávky bude oznámen',
+    },
   },
   endRest: {
     breakPart_one: 'Chybí minuta do 15minutové přestávky',

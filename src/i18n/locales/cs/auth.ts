@@ -21,6 +21,7 @@ export const auth = {
     confirm: 'Ano, odhlásit',
     title: 'Odhlásit se?',
     text: 'K novému přihlášení budete potřebovat připojení a heslo.',
+    openState: 'Vaše činnost běží dál: {{state}}.',
     unsent_one:
       '{{count, number}} položka ještě není odeslaná. Zůstane v zařízení a odešle se, až se tu znovu přihlásíte.',
     unsent_few:

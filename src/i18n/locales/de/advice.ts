@@ -42,6 +42,14 @@ export const advice = {
     leaveNow: 'Du darfst fahren',
     finishedTitle: 'Pause beendet',
     finishedText: 'Du darfst weiterfahren.',
+    mute: {
+      label: 'Ich gehe schlafen: Pausenende nicht ansagen',
+      saved: 'Das Ende dieser Pause weckt dich nicht',
+    },
+    unmute: {
+      label: 'Pausenende ansagen',
+      saved: 'Das Ende dieser Pause wird angesagt',
+    },
   },
   endRest: {
     breakPart_one: 'Noch 1 Minute bis zur 15-Minuten-Pause',

@@ -24,6 +24,7 @@ export const auth = {
     confirm: 'Ja, abmelden',
     title: 'Abmelden?',
     text: 'Zum Anmelden brauchst du wieder Netz und dein Passwort.',
+    openState: 'Dein Status läuft weiter: {{state}}.',
     unsent_one:
       '{{count, number}} Eintrag ist noch nicht gesendet. Er bleibt auf dem Gerät und geht raus, wenn du dich hier wieder anmeldest.',
     unsent_other:

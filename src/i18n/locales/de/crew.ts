@@ -26,7 +26,7 @@ export const crew = {
     action: 'Zweitfahrer abmelden',
     title: '{{name}} abmelden?',
     text: 'Du bleibst angemeldet, und für dich gelten die Regeln für einen einzelnen Fahrer.',
-    openState: 'Sein Status läuft weiter: {{state}}.',
+    openState: 'Der Status deines Zweitfahrers läuft weiter: {{state}}.',
     setRest: 'Ruhezeit setzen',
     unsent_one:
       '{{count, number}} seiner Einträge ist noch nicht gesendet. Der Eintrag geht raus, wenn er sich hier wieder anmeldet.',

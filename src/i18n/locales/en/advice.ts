@@ -41,6 +41,14 @@ export const advice = {
     leaveNow: 'You may drive',
     finishedTitle: 'Break finished',
     finishedText: 'You may drive again.',
+    mute: {
+      label: 'Going to sleep: do not announce the end of the break',
+      saved: 'The end of this break will not wake you',
+    },
+    unmute: {
+      label: 'Announce the end of the break',
+      saved: 'The end of this break will be announced',
+    },
   },
   endRest: {
     breakPart_one: '1 minute short of a 15-minute break',

@@ -22,6 +22,7 @@ export const auth = {
     confirm: 'Sign out now',
     title: 'Sign out?',
     text: 'You need a connection and your password to sign in again.',
+    openState: 'Your working state keeps running: {{state}}.',
     unsent_one:
       '1 item has not been sent yet. It stays on this device and goes out when you sign in here again.',
     unsent_other:

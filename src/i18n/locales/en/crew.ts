@@ -23,7 +23,7 @@ export const crew = {
     action: 'Sign out co-driver',
     title: 'Sign out {{name}}?',
     text: 'You stay signed in, and the rules for a single driver apply to you.',
-    openState: 'Their working state keeps running: {{state}}.',
+    openState: 'Your co-driver’s state keeps running: {{state}}.',
     setRest: 'Set Rest',
     unsent_one:
       '1 of their items has not been sent yet. It goes out when they sign in here again.',

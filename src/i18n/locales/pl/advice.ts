@@ -54,6 +54,14 @@ export const advice = {
     leaveNow: 'Możesz jechać',
     finishedTitle: 'Koniec przerwy',
     finishedText: 'Możesz jechać dalej.',
+    mute: {
+      label: 'Idę spać: nie ogłaszaj końca przerwy',
+      saved: 'Koniec tej przerwy Cię nie obudzi',
+    },
+    unmute: {
+      label: 'Ogłoś koniec przerwy',
+      saved: 'Koniec tej przerwy zostanie ogłoszony',
+    },
   },
   endRest: {
     breakPart_one: 'Brakuje minuty do 15-minutowej przerwy',

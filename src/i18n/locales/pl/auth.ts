@@ -21,6 +21,7 @@ export const auth = {
     confirm: 'Tak, wyloguj',
     title: 'Wylogować się?',
     text: 'Do ponownego zalogowania potrzebujesz internetu i hasła.',
+    openState: 'Twoja aktywność nadal trwa: {{state}}.',
     unsent_one:
       'Nie wysłano jeszcze {{count, number}} wpisu. Zostaje na urządzeniu i wyśle się, gdy znów się tu zalogujesz.',
     unsent_few:
