@@ -5,7 +5,7 @@ import type { StoredValue } from '../sync/storage/StoredValue';
 import type { SyncEngine } from '../sync/SyncEngine';
 
 const appearanceSchema = z.enum(['night', 'day', 'automatic']);
-export type Appearance = z.infer<typeof appearanceSchema>;
+type Appearance = z.infer<typeof appearanceSchema>;
 
 const languageSettingSchema = z.enum(['automatic', ...LANGUAGES]);
 export type LanguageSetting = z.infer<typeof languageSettingSchema>;

@@ -13,7 +13,7 @@ export function createClassicPrinterPort(logger: Logger): PrinterPort {
   const attemptsByAddress = new Map<string, Promise<void>>();
   let discoverySubscription: BluetoothEventSubscription | undefined;
 
-  async function disconnect(address: string): Promise<void> {
+  async function disconnectPrinter(address: string): Promise<void> {
     if (
       (await Bluetooth.isBluetoothEnabled()) &&
       (await Bluetooth.isDeviceConnected(address))
@@ -24,7 +24,7 @@ export function createClassicPrinterPort(logger: Logger): PrinterPort {
 
   // The library's "connected" is a map lookup, so only a new socket proves that the printer is on.
   async function replaceSocket(address: string): Promise<void> {
-    await disconnect(address);
+    await disconnectPrinter(address);
     await Bluetooth.connectToDevice(address);
   }
 
