@@ -83,7 +83,7 @@ export function createClassicPrinterPort(logger: Logger): PrinterPort {
       await waitForTransfer(bytes.length);
     },
 
-    disconnect,
+    disconnect: disconnectPrinter,
 
     onDisconnect(listener) {
       const subscription = Bluetooth.onDeviceDisconnected(({ device }) =>
