@@ -37,6 +37,7 @@ export function createArrivalStore(
 ): ArrivalStore {
   const store = createStore(() => EMPTY_STATE);
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isUpdateRequested = false;
 
   function calculateState(): ArrivalState {
     const route = routes.collection
@@ -59,6 +60,7 @@ export function createArrivalStore(
   }
 
   function updateEstimate(): void {
+    isUpdateRequested = false;
     if (services.lifecycle.isInForeground()) {
       store.setState(calculateState());
       scheduleUpdate(MINUTE_MS - (Date.parse(clock.getNow()) % MINUTE_MS));
@@ -70,8 +72,15 @@ export function createArrivalStore(
     timer = setTimeout(updateEstimate, delayMs);
   }
 
+  /** Further changes join a requested update without postponing it. */
+  function requestUpdate(): void {
+    if (!isUpdateRequested) {
+      isUpdateRequested = true;
+      scheduleUpdate(ESTIMATE_DELAY_MS);
+    }
+  }
+
   function startEstimating(): Unsubscribe {
-    const requestUpdate = (): void => scheduleUpdate(ESTIMATE_DELAY_MS);
     const subscriptions = [
       routes.collection.store.subscribe(requestUpdate),
       position.fixStore.subscribe(requestUpdate),
