@@ -79,7 +79,11 @@ describe('applyRouteStart', () => {
   it('activates an assigned route', () => {
     expect(
       applyRouteStart([buildRoute({ id: 'a' })], 'a', STARTED_AT)[0],
-    ).toMatchObject({ status: 'active', updatedAt: STARTED_AT });
+    ).toMatchObject({
+      status: 'active',
+      startedAt: STARTED_AT,
+      updatedAt: STARTED_AT,
+    });
   });
 
   it('does not activate a second route', () => {

@@ -13,7 +13,7 @@ export function applyRouteStart(
   }
   return routes.map(route =>
     route.id === routeId && route.status === 'assigned'
-      ? { ...route, status: 'active', updatedAt: startedAt }
+      ? { ...route, status: 'active', startedAt, updatedAt: startedAt }
       : route,
   );
 }

@@ -60,6 +60,8 @@ export const routeSchema = z.object({
   status: z.enum(['assigned', 'active', 'done', 'cancelled']),
   createdAt: z.string(),
   updatedAt: z.string(),
+  /** The time of the driver's tap on Start. Absent when dispatch made the route active. */
+  startedAt: z.string().nullish(),
   /** Sorted by `seq`. */
   stops: z.array(stopSchema),
   files: z.array(routeFileSchema),
@@ -68,7 +70,10 @@ export const routeSchema = z.object({
 });
 export type Route = z.infer<typeof routeSchema>;
 
-export const routeUpdateSchema = z.object({ status: z.literal('active') });
+export const routeUpdateSchema = z.object({
+  status: z.literal('active'),
+  startedAt: instantSchema.optional(),
+});
 
 export const skipReasonSchema = createTextSchema(MAX_SKIP_REASON_LENGTH);
 

@@ -245,3 +245,19 @@ it('ignores the plan after a later stop was visited out of order', () => {
     ),
   ).toBeNull();
 });
+
+it('counts the first leg from the start, not from a later update of the route', () => {
+  const route = buildRoute({
+    startedAt: MONDAY,
+    updatedAt: addMinutes(MONDAY, 60),
+    stops: [{ plannedDriveMin: 100 }],
+  });
+  expect(
+    estimateArrival({
+      route,
+      position: null,
+      status: buildDriverStatus([['driving', 60]]),
+      coDriverStatus: null,
+    }).arrivalAt,
+  ).toBe(addMinutes(MONDAY, 100));
+});

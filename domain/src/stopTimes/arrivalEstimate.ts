@@ -109,7 +109,7 @@ function getPlannedRemainderMs(
 
 /**
  * Returns the departure from the preceding stop, or null when the truck comes from
- * elsewhere. The first leg starts at `updatedAt`, which starting the route sets.
+ * elsewhere. The first leg starts with the route.
  */
 function findLegStart(route: Route, stop: Stop): string | null {
   const lastDeparture = route.stops
@@ -118,7 +118,7 @@ function findLegStart(route: Route, stop: Stop): string | null {
     .at(-1);
   const previousStop = route.stops[route.stops.indexOf(stop) - 1];
   if (!previousStop) {
-    return lastDeparture ? null : route.updatedAt;
+    return lastDeparture ? null : (route.startedAt ?? route.updatedAt);
   }
   const departure = getDeparture(previousStop);
   return departure === lastDeparture ? departure : null;

@@ -18,10 +18,10 @@ export const routeStartWrite = defineWrite({
   kind: 'routeStart',
   schema: z.object({ routeId: z.string(), routeName: z.string() }),
   getOrderingKey: () => ROUTES_ORDERING_KEY,
-  buildRequest: ({ payload }) => ({
+  buildRequest: ({ createdAt, payload }) => ({
     method: 'PATCH',
     path: `/routes/${payload.routeId}`,
-    body: { status: 'active' },
+    body: { status: 'active', startedAt: createdAt },
   }),
   getSummary: ({ payload }, t) => ({
     icon: 'play',
