@@ -26,11 +26,11 @@ export function createRouteEndpoints(tables: RouteTables): Endpoint[] {
       method: 'PATCH',
       path: '/routes/:id',
       handleRequest({ id, body }) {
-        routeUpdateSchema.parse(body);
+        const { startedAt } = routeUpdateSchema.parse(body);
         tables.routes = applyRouteStart(
           tables.routes,
           id,
-          new Date().toISOString(),
+          startedAt ?? new Date().toISOString(),
         );
         return { id };
       },

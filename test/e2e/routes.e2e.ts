@@ -143,6 +143,8 @@ test('dragging a stop saves the new order', async ({
     'Modřice',
   ]);
   await startRoute(phone);
+  // The estimate moves the list down when it appears.
+  await phone.getText(/^Estimate/).waitFor();
   const handle = page.getByTestId('drag-handle').first();
 
   await handle.hover();

@@ -89,6 +89,18 @@ describe('PATCH /routes/:id', () => {
     ]);
   });
 
+  it('stores the time of the tap', async () => {
+    const { routeId } = await dispatchRoute();
+    const startedAt = '2027-01-08T04:00:00.000Z';
+
+    await backend.driver.sendRequest('PATCH', `/routes/${routeId}`, {
+      status: 'active',
+      startedAt,
+    });
+
+    expect(await getRoutes()).toMatchObject([{ startedAt }]);
+  });
+
   it('activates only one of two routes started concurrently', async () => {
     const routes = [await dispatchRoute(), await dispatchRoute()];
 

@@ -23,8 +23,8 @@ export function registerRouteEndpoints(api: Api, database: Database): void {
   api.patch(
     '/routes/:id',
     { schema: { params: idParamsSchema, body: routeUpdateSchema } },
-    async ({ caller, params }) => {
-      await startRoute(database, caller, params.id);
+    async ({ caller, params, body }) => {
+      await startRoute(database, caller, params.id, body.startedAt);
       await notifyCrew(database, caller, 'routes');
       return { id: params.id };
     },

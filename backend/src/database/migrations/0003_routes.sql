@@ -9,6 +9,8 @@ create table routes (
   -- Unlike now(), this orders the routes of one transaction.
   created_at instant not null default clock_timestamp(),
   updated_at instant not null default clock_timestamp(),
+  -- The time of the driver's tap, which can arrive much later.
+  started_at instant,
   unique (id, company_id),
   foreign key (vehicle_id, company_id) references vehicles (id, company_id),
   foreign key (driver_id, company_id) references drivers (id, company_id)

@@ -11,6 +11,7 @@ export interface RouteTables {
     status: Generated<Route['status']>;
     created_at: Generated<string>;
     updated_at: Generated<string>;
+    started_at: string | null;
   };
   route_reassignments: {
     route_id: string;

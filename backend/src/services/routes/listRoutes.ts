@@ -44,6 +44,7 @@ export async function listRoutes(
       'status',
       'created_at as createdAt',
       'updated_at as updatedAt',
+      'started_at as startedAt',
       selectStops(database, routeId).as('stops'),
       selectFiles(database, routeId).as('files'),
     ])

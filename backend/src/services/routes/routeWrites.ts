@@ -12,6 +12,7 @@ export async function startRoute(
   database: Database,
   caller: Caller,
   routeId: string,
+  startedAt = new Date().toISOString(),
 ): Promise<void> {
   try {
     await database.transaction().execute(async transaction => {
@@ -21,6 +22,7 @@ export async function startRoute(
           .updateTable('routes')
           .set(eb => ({
             status: 'active',
+            started_at: startedAt,
             driver_id: eb.fn.coalesce('driver_id', eb.val(caller.driverId)),
           }))
           .where('id', '=', routeId)
