@@ -35,6 +35,7 @@ test('units', async ({ backend, fleet, phone }) => {
   await phone.pressControl('Temperatures');
   await saveScreenshot(phone, 'temperatures/offline-without-cache');
   await phone.setSwitch('airplaneMode', false);
+  await phone.getText('No readings yet').waitFor();
   await saveScreenshot(phone, 'temperatures/empty');
 });
 
