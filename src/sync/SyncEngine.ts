@@ -216,7 +216,10 @@ export class SyncEngine {
         `Item ${item.id} has no valid payload for the kind "${item.kind}"`,
       );
     }
-    await this.api.sendRequest(item.driverId, request);
+    await this.api.sendRequest(item.driverId, {
+      ...request,
+      idempotencyKey: item.id,
+    });
     await Promise.all(
       Array.from(this.collections, collection => collection.mergeItem(item)),
     );

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Database } from '../database/connection';
 import { requireSession } from '../http/authentication';
+import { protectFromReplays } from '../http/replayProtection';
 import { CallerLoader } from '../services/accounts/CallerLoader';
 import type { FileStorage } from '../services/files/FileStorage';
 import { registerAccountEndpoints, registerLoginEndpoints } from './accounts';
@@ -27,6 +28,7 @@ export async function registerEndpoints(
 
   await app.register((driverScope, _options, done) => {
     requireSession(driverScope, callerLoader);
+    protectFromReplays(driverScope, database);
     registerAccountEndpoints(driverScope, database);
     registerFuelEndpoints(driverScope, database);
     registerMessageEndpoints(driverScope, database);

@@ -1,5 +1,6 @@
 import {
   errorBodySchema,
+  IDEMPOTENCY_KEY_HEADER,
   MINUTE_MS,
   SECOND_MS,
   SERVER_TIME_HEADER,
@@ -17,6 +18,7 @@ export interface ApiRequest {
   /** Sent as JSON, unless it is FormData. */
   body?: object;
   etag?: string | null;
+  idempotencyKey?: string;
 }
 
 export interface ApiResponse {
@@ -87,7 +89,7 @@ export class HttpClient {
 }
 
 function buildRequestInit(
-  { method, body, etag }: ApiRequest,
+  { method, body, etag, idempotencyKey }: ApiRequest,
   sessionToken?: string,
 ): RequestInit {
   const headers: Record<string, string> = {};
@@ -96,6 +98,9 @@ function buildRequestInit(
   }
   if (etag) {
     headers['if-none-match'] = etag;
+  }
+  if (idempotencyKey) {
+    headers[IDEMPOTENCY_KEY_HEADER] = idempotencyKey;
   }
   if (body === undefined || body instanceof FormData) {
     return { method, headers, body };

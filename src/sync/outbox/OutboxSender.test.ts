@@ -93,6 +93,18 @@ describe('after a transient failure', () => {
     expect(attemptSeconds).toEqual([0, 5, 35, 155, 455, 755]);
   });
 
+  it('sends the item id as the idempotency key of every attempt', async () => {
+    context.network.failRequests('POST /notes');
+    const id = await context.addNote('a');
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    const requests = context.network.findRequests('POST /notes');
+    expect(
+      requests.map(({ headers }) => headers.get('idempotency-key')),
+    ).toEqual([id, id]);
+  });
+
   it('repeats the same request after a lost response', async () => {
     context.network.interceptRequests('POST /notes', async forwardRequest => {
       await forwardRequest();

@@ -94,6 +94,17 @@ create table login_attempts (
 );
 create index on login_attempts (window_start_at);
 
+-- The answered PUT and PATCH requests that carried an idempotency key.
+create table applied_writes (
+  driver_id uuid not null references drivers on delete cascade,
+  idempotency_key uuid not null,
+  url text not null,
+  response json not null,
+  applied_at instant not null default now(),
+  primary key (driver_id, idempotency_key)
+);
+create index on applied_writes (driver_id, applied_at);
+
 create table api_keys (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null references companies on delete cascade,

@@ -48,6 +48,13 @@ export interface AccountTables {
     attempt_count: Generated<number>;
     window_start_at: Generated<string>;
   };
+  applied_writes: {
+    driver_id: string;
+    idempotency_key: string;
+    url: string;
+    response: unknown;
+    applied_at: Generated<string>;
+  };
   api_keys: {
     id: Generated<string>;
     company_id: string;
