@@ -80,7 +80,7 @@ function buildExamples(
     {
       endpoint: 'PATCH /routes/:id',
       params: { id: routeId },
-      body: { status: 'active' },
+      body: { status: 'active', startedAt: now },
     },
     {
       endpoint: 'PUT /routes/:id/stop-order',
