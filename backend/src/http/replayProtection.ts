@@ -5,7 +5,7 @@ import {
   findWriteResponse,
   saveWriteResponse,
   type WriteIdentity,
-} from '../services/accounts/appliedWrites';
+} from '../services/accounts/writeResponses';
 import { RequestError } from './RequestError';
 
 /**

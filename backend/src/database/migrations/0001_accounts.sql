@@ -95,7 +95,7 @@ create table login_attempts (
 create index on login_attempts (window_start_at);
 
 -- The answered PUT and PATCH requests that carried an idempotency key.
-create table applied_writes (
+create table write_responses (
   driver_id uuid not null references drivers on delete cascade,
   idempotency_key uuid not null,
   url text not null,
@@ -103,7 +103,7 @@ create table applied_writes (
   applied_at instant not null default now(),
   primary key (driver_id, idempotency_key)
 );
-create index on applied_writes (driver_id, applied_at);
+create index on write_responses (driver_id, applied_at);
 
 create table api_keys (
   id uuid primary key default gen_random_uuid(),

@@ -48,7 +48,7 @@ export interface AccountTables {
     attempt_count: Generated<number>;
     window_start_at: Generated<string>;
   };
-  applied_writes: {
+  write_responses: {
     driver_id: string;
     idempotency_key: string;
     url: string;

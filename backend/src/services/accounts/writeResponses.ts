@@ -14,7 +14,7 @@ export async function findWriteResponse(
   { driverId, idempotencyKey, url }: WriteIdentity,
 ): Promise<unknown> {
   const write = await database
-    .selectFrom('applied_writes')
+    .selectFrom('write_responses')
     .select('response')
     .where('driver_id', '=', driverId)
     .where('idempotency_key', '=', idempotencyKey)
@@ -32,11 +32,11 @@ export async function saveWriteResponse(
   await database
     .with('expired', query =>
       query
-        .deleteFrom('applied_writes')
+        .deleteFrom('write_responses')
         .where('driver_id', '=', driverId)
         .where('applied_at', '<', addToNow(`-${LATE_WRITE_WINDOW}`)),
     )
-    .insertInto('applied_writes')
+    .insertInto('write_responses')
     .values({
       driver_id: driverId,
       idempotency_key: idempotencyKey,
