@@ -126,6 +126,7 @@ it("can read every table except the backend's own", async () => {
     'login_attempts',
     'sessions',
     'trip_sheet_refreshes',
+    'write_responses',
   ]);
 });
 
