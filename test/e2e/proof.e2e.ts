@@ -115,9 +115,10 @@ test.describe('the signature pad', () => {
     phone,
   }) => {
     await page.setViewportSize({ width: 1180, height: 744 });
-    await expect
-      .poll(async () => (await getSignaturePadBox(phone)).width)
-      .toBeGreaterThan(640);
+    // The wide layout mounts a new pad, so one measurement can find none.
+    await expect(async () => {
+      expect((await getSignaturePadBox(phone)).width).toBeGreaterThan(640);
+    }).toPass();
     await drawSignature(phone);
 
     await page.setViewportSize({ width: 390, height: 844 });
